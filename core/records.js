@@ -1,13 +1,13 @@
 // The shape of every record that syncs. Each is checked by itself, never against another record.
 import * as z from 'zod/mini';
 import * as field from './fields.js';
+import { toCents } from './money.js';
 import { DAY_MINUTES, minutesBetween } from './time.js';
 
 const orNull = (schema) => z._default(z.nullable(schema), null);
 const rule = (path, code, holds) => z.refine(holds, { path: [path], error: code });
 const record = (shape) =>
   z.object({ id: field.id, ...shape, updatedAt: field.dateTime, deleted: field.flag });
-const cents = (amount) => Math.round(amount * 100);
 
 export const datesInOrder = (start, end) =>
   rule(end, 'end_before_start', (value) => value[start] <= value[end]);
@@ -15,7 +15,7 @@ export const datesInOrder = (start, end) =>
 export const paystubAddsUp = rule(
   'net',
   'net_mismatch',
-  ({ gross, deductions, net }) => Math.abs(cents(gross) - cents(deductions) - cents(net)) <= 1,
+  ({ gross, deductions, net }) => Math.abs(toCents(gross) - toCents(deductions) - toCents(net)) <= 1,
 );
 
 /** The code of the length rule that a closed shift breaks, if any. */
