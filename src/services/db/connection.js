@@ -1,0 +1,46 @@
+import pLimit from 'p-limit';
+import { migrate } from './migrations.js';
+
+/**
+ * One connection, used by one piece of work at a time: expo-sqlite lets any query join an open
+ * transaction. `driver` is `{exec, run, all, close}`.
+ */
+export async function connect(driver) {
+  const inTurn = pLimit(1);
+  const listeners = new Set();
+
+  const transact = (work) =>
+    inTurn(async () => {
+      try {
+        await driver.run('BEGIN IMMEDIATE');
+        const result = await work(driver);
+        await driver.run('COMMIT');
+        return result;
+      } catch (error) {
+        // On a full disk SQLite has already rolled back, and the first error is the one to report.
+        await driver.run('ROLLBACK').catch(() => {});
+        throw error;
+      }
+    });
+
+  // FULL: a punch that was shown must survive the battery dying a moment later.
+  await driver.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  await transact(migrate);
+
+  return {
+    read: (work) => inTurn(() => work(driver)),
+    /** A transaction for bookkeeping that no screen shows. */
+    transact,
+    /** A transaction that changes records. Listeners hear of it once it has committed. */
+    async write(work, source = 'local') {
+      const result = await transact(work);
+      listeners.forEach((listener) => listener(source));
+      return result;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => inTurn(() => driver.close()),
+  };
+}
