@@ -4,7 +4,7 @@ import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 
-const BASE = ['core', 'src/constants', 'src/utils', 'src/i18n'];
+const BASE = ['core', 'src/constants', 'src/i18n'];
 const STATE = ['src/contexts', 'src/hooks'];
 
 /** Which folders each folder may import, besides itself. */
@@ -12,14 +12,13 @@ const LAYERS = {
   core: [],
   server: ['core'],
   'src/constants': BASE,
-  'src/utils': BASE,
   'src/i18n': BASE,
   'src/services': BASE,
   'src/components': BASE,
   'src/contexts': [...BASE, ...STATE, 'src/services'],
   'src/hooks': [...BASE, ...STATE, 'src/services'],
   'src/screens': [...BASE, 'src/hooks', 'src/components'],
-  'src/navigation': [...BASE, 'src/hooks', 'src/components', 'src/screens'],
+  'src/navigation': [...BASE, ...STATE, 'src/components', 'src/screens'],
 };
 
 const zones = Object.entries(LAYERS).map(([folder, allowed]) => ({

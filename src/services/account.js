@@ -1,7 +1,7 @@
 // Who is signed in on this phone, and so which timebook is open.
 import { createStore } from 'zustand/vanilla';
 import { Refusal } from '../../core/refusal.js';
-import { copyRecords, earlierAccounts } from './earlierRecords.js';
+import { copyRecords, earlierAccounts, signedInContact } from './earlierRecords.js';
 import { createPreferences } from './preferences.js';
 import { createApi } from './sync/api.js';
 import { createAuthApi } from './sync/authApi.js';
@@ -78,6 +78,8 @@ export function createAccount(device) {
     device,
     state,
     preferences,
+    language,
+    contact: () => signedInContact(preferences.getState()),
     clearPhone,
 
     async start() {
@@ -120,6 +122,12 @@ export function createAccount(device) {
       if (current()) await current().saveUser({ language: chosen });
       else languageChosenAtSignIn = chosen;
       await preferences.save({ language: chosen });
+    },
+
+    async setLocationEnabled(locationEnabled) {
+      await current().saveUser({ locationEnabled });
+      // Turning it on is the worker's leave to ask for the permission again.
+      if (locationEnabled) await preferences.save({ locationDenied: false });
     },
 
     async deleteAccount() {

@@ -5,9 +5,12 @@ import { allRecords, putRecords } from './db/records.js';
 import { resendEverything } from './sync/resend.js';
 import { openAccountDatabase } from './timebook.js';
 
+export const signedInContact = ({ accounts, userId }) =>
+  accounts.find((account) => account.userId === userId)?.contact;
+
 /** Other accounts on this phone that had the signed-in account's contact. */
 export function earlierAccounts({ accounts, userId }) {
-  const contact = accounts.find((account) => account.userId === userId)?.contact;
+  const contact = signedInContact({ accounts, userId });
   return accounts.filter((account) => account.contact === contact && account.userId !== userId);
 }
 

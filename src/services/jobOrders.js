@@ -29,6 +29,12 @@ async function usedRateIds(tx, jobOrderId) {
   return Array.from(new Set(entries.map((entry) => entry.unitRateId)));
 }
 
+async function removedWith(tx, jobOrderId) {
+  const shifts = await liveChildren(tx, 'shift', [jobOrderId]);
+  if (shifts.some(isOpen)) throw new Refusal('job_order_has_open_shift');
+  return { shifts, paystubs: await liveChildren(tx, 'paystub', [jobOrderId]) };
+}
+
 export function createJobOrders({ db, device, userId }) {
   async function save(
     tx,
@@ -73,10 +79,9 @@ export function createJobOrders({ db, device, userId }) {
 
   async function remove(tx, id, reason) {
     const context = { ...writeContext(device), reason };
-    const shifts = await liveChildren(tx, 'shift', [id]);
-    if (shifts.some(isOpen)) throw new Refusal('job_order_has_open_shift');
+    const { shifts, paystubs } = await removedWith(tx, id);
     // Unit rates stay, to price a shift that another phone has yet to send.
-    const others = [...(await liveChildren(tx, 'paystub', [id])), await recordById(tx, id)];
+    const others = [...paystubs, await recordById(tx, id)];
     await saveRecords(
       tx,
       [
@@ -104,15 +109,12 @@ export function createJobOrders({ db, device, userId }) {
     read: (id) =>
       db.read(async (tx) => {
         const { unitRates, ...rest } = await readRates(tx, id);
-        const shifts = await liveChildren(tx, 'shift', [id]);
-        return {
-          ...rest,
-          unitRates: live(unitRates),
-          usedRateIds: await usedRateIds(tx, id),
-          shiftCount: shifts.length,
-          hasOpenShift: shifts.some(isOpen),
-          paystubCount: (await liveChildren(tx, 'paystub', [id])).length,
-        };
+        return { ...rest, unitRates: live(unitRates), usedRateIds: await usedRateIds(tx, id) };
       }),
+
+    async previewRemoval(id) {
+      const { shifts, paystubs } = await db.read((tx) => removedWith(tx, id));
+      return { shifts: shifts.length, paystubs: paystubs.length };
+    },
   };
 }

@@ -7,7 +7,7 @@ import { tallyShifts } from '../../core/minutes.js';
 import { Refusal } from '../../core/refusal.js';
 import { dateOf } from '../../core/time.js';
 import { planUnitEntry } from '../../core/units.js';
-import { childRecords, recordById } from './db/records.js';
+import { allJobOrders, childRecords, recordById } from './db/records.js';
 import { saveShiftWrites, shiftById, shiftsAround } from './db/shifts.js';
 import { writeContext } from './moment.js';
 import { adoptVersions } from './sync/merge.js';
@@ -61,7 +61,7 @@ export function createShifts({ db, device }) {
         const { clockIn, jobOrderId } = await recordById(tx, shiftId);
         return {
           shift: tallyShifts(await shiftsAround(tx, dayOf(clockIn))).find(({ id }) => id === shiftId),
-          jobOrder: await recordById(tx, jobOrderId),
+          jobOrders: await allJobOrders(tx),
           unitRates: await childRecords(tx, 'unitRate', [jobOrderId]),
         };
       }),

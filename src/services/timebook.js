@@ -4,7 +4,7 @@ import { createClock } from './clock.js';
 import { createDays } from './days.js';
 import { connect } from './db/connection.js';
 import { refusedItems, saveRecord } from './db/outbox.js';
-import { livePaystubs, putRecord, recordById } from './db/records.js';
+import { allJobOrders, livePaystubs, putRecord, recordById } from './db/records.js';
 import { countShifts } from './db/shifts.js';
 import { createJobOrders } from './jobOrders.js';
 import { createLocator } from './locator.js';
@@ -52,14 +52,17 @@ export async function openTimebook({ device, preferences, api, userId, user }) {
     saveUser: (changes) =>
       db.write(async (tx) => saveRecord(tx, { ...(await readUser(tx)), ...changes }, writeContext(device))),
 
-    async readSummary(jobOrderId, period) {
-      const record = await db.read((tx) => readWorkRecord(tx, jobOrderId, period));
-      return {
-        ...summarize(period, record, today(device)),
-        unitRates: record.unitRates,
-        rateHistory: record.rateHistory,
-      };
-    },
+    readSummary: (jobOrderId, period) =>
+      db.read(async (tx) => {
+        const record = await readWorkRecord(tx, jobOrderId, period);
+        const { unitRates, rateHistory } = record;
+        return {
+          ...summarize(period, record, today(device)),
+          unitRates,
+          rateHistory,
+          jobOrders: await allJobOrders(tx),
+        };
+      }),
 
     readSyncDetails: () =>
       db.read(async (tx) => {

@@ -41,7 +41,7 @@ export async function startSyncWorker(parts) {
 
   const maySync = () => !stopped && status.getState().connected && !status.getState().pause;
   const showFailure = (error) =>
-    status.setState({ failure: error.name === 'ApiError' ? error.code : 'storage' });
+    status.setState({ failure: error.name === 'ApiError' ? error.code : 'save_failed' });
   const recount = () => db.read(countItems).then(status.setState, showFailure);
 
   function syncAfter(delay) {

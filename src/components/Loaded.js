@@ -1,0 +1,18 @@
+import { ActivityIndicator } from 'react-native';
+import { useWording } from '../i18n/useWording.js';
+import { Notice } from './Notice.js';
+
+/** Draws `children(data)` once a read has finished. A failed read is an error, never an empty list. */
+export function Loaded({ query, children }) {
+  const { t, problem } = useWording();
+  if (query.error)
+    return (
+      <Notice
+        tone="problem"
+        text={problem(query.error, 'read_failed')}
+        actions={[{ label: t('common.retry'), onPress: query.refetch }]}
+      />
+    );
+  if (query.data === undefined) return <ActivityIndicator aria-label={t('common.loading')} />;
+  return children(query.data);
+}

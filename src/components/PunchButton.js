@@ -1,0 +1,42 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { PUNCH_LOOKS } from '../constants/looks.js';
+import { DISPLAY_TEXT_SCALE, RADIUS, SIZE, SPACE } from '../constants/theme.js';
+import { useWording } from '../i18n/useWording.js';
+import { Icon } from './Icon.js';
+import { Touchable } from './Touchable.js';
+import { Figure } from './Typography.js';
+
+export function PunchButton({ state, onPress }) {
+  const { colors } = useTheme();
+  const { action, icon } = PUNCH_LOOKS[state];
+  const label = useWording().t(`clock.${action}`);
+  const size = SIZE.punchButton * Math.min(Math.max(useWindowDimensions().fontScale, 1), DISPLAY_TEXT_SCALE);
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress(action)}
+      style={[
+        styles.button,
+        { width: size, height: size, backgroundColor: colors[action], borderColor: colors.punchRing },
+      ]}
+    >
+      <Icon name={icon} color={colors.onPunch} size={SIZE.largeIcon} />
+      <Figure maxFontSizeMultiplier={DISPLAY_TEXT_SCALE} style={[styles.label, { color: colors.onPunch }]}>
+        {label}
+      </Figure>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACE.medium,
+    borderRadius: RADIUS.round,
+    borderWidth: SIZE.punchRing,
+  },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,125 @@
+import { DarkTheme, DefaultTheme } from '@react-navigation/native';
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+
+export const SPACE = { tight: 4, small: 8, medium: 16, large: 24, wide: 32, huge: 48 };
+
+export const RADIUS = { button: 8, card: 12, sheet: 16, round: 999 };
+
+export const SIZE = {
+  target: 48,
+  breakButton: 64,
+  punchButton: 160,
+  punchRing: 4,
+  outline: 2,
+  icon: 24,
+  smallIcon: 16,
+  largeIcon: 44,
+  dayBar: 32,
+  header: 56,
+  tabBar: 60,
+  addButtonRoom: 88,
+  field: 120,
+  photo: 360,
+  content: 640,
+};
+
+export const TYPE = {
+  title: { fontSize: 20, lineHeight: 26, fontWeight: 'bold' },
+  timer: { fontSize: 40, lineHeight: 46, fontWeight: 'bold', fontVariant: ['tabular-nums'] },
+  figure: { fontSize: 22, lineHeight: 28, fontWeight: 'bold', fontVariant: ['tabular-nums'] },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: 'bold' },
+  tag: { fontSize: 13, lineHeight: 18, fontWeight: 'bold' },
+  tab: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
+};
+
+/** Text that is already very large grows only this much, so that it still fits across the screen. */
+export const DISPLAY_TEXT_SCALE = 1.5;
+
+const punchColors = { clockIn: '#0D47A1', clockOut: '#A52A00', endBreak: '#1B5E20', onPunch: '#FFFFFF' };
+
+function buildTheme(paper, navigation, palette) {
+  const { surface, onSurface, primary, background, outlineVariant } = palette;
+  const elevation = { ...paper.colors.elevation, level1: surface, level2: surface, level3: surface };
+  return {
+    ...paper,
+    colors: { ...paper.colors, ...punchColors, ...palette, onBackground: onSurface, elevation },
+    navigation: {
+      ...navigation,
+      colors: {
+        ...navigation.colors,
+        primary,
+        background,
+        card: surface,
+        text: onSurface,
+        border: outlineVariant,
+      },
+    },
+  };
+}
+
+export const THEMES = {
+  light: buildTheme(MD3LightTheme, DefaultTheme, {
+    primary: '#1565C0',
+    onPrimary: '#FFFFFF',
+    primaryContainer: '#E3F2FD',
+    onPrimaryContainer: '#0D47A1',
+    secondary: '#2E7D32',
+    onSecondary: '#FFFFFF',
+    secondaryContainer: '#E8F5E8',
+    onSecondaryContainer: '#1B5E20',
+    tertiary: '#B34700',
+    onTertiary: '#FFFFFF',
+    tertiaryContainer: '#FFF3E0',
+    onTertiaryContainer: '#7A3300',
+    error: '#C62828',
+    onError: '#FFFFFF',
+    errorContainer: '#FFEBEE',
+    onErrorContainer: '#B71C1C',
+    background: '#FEFEFE',
+    surface: '#FFFFFF',
+    surfaceVariant: '#F8F9FA',
+    onSurface: '#1A1A1A',
+    onSurfaceVariant: '#5F6368',
+    outline: '#80868B',
+    outlineVariant: '#DADCE0',
+    backdrop: 'rgba(0, 0, 0, 0.5)',
+    punchRing: '#DADCE0',
+  }),
+  dark: buildTheme(MD3DarkTheme, DarkTheme, {
+    primary: '#90CAF9',
+    onPrimary: '#0A3572',
+    primaryContainer: '#1565C0',
+    onPrimaryContainer: '#E3F2FD',
+    secondary: '#81C784',
+    onSecondary: '#0F3D13',
+    secondaryContainer: '#1B5E20',
+    onSecondaryContainer: '#E8F5E8',
+    tertiary: '#FFB74D',
+    onTertiary: '#4A1F00',
+    tertiaryContainer: '#7A3300',
+    onTertiaryContainer: '#FFF3E0',
+    error: '#FF8A80',
+    onError: '#4A0000',
+    errorContainer: '#B71C1C',
+    onErrorContainer: '#FFEBEE',
+    background: '#121212',
+    surface: '#1A1A1A',
+    surfaceVariant: '#2D2D2D',
+    onSurface: '#E8E8E8',
+    onSurfaceVariant: '#C4C4C4',
+    outline: '#9A9A9A',
+    outlineVariant: '#5F5F5F',
+    backdrop: 'rgba(0, 0, 0, 0.7)',
+    punchRing: '#E8E8E8',
+  }),
+};
+
+const TONES = {
+  info: ['primaryContainer', 'onPrimaryContainer'],
+  done: ['secondaryContainer', 'onSecondaryContainer'],
+  waiting: ['tertiaryContainer', 'onTertiaryContainer'],
+  problem: ['errorContainer', 'onErrorContainer'],
+  plain: ['surfaceVariant', 'onSurface'],
+};
+
+export const toneColors = (colors, tone) => ({ fill: colors[TONES[tone][0]], ink: colors[TONES[tone][1]] });
