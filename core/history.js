@@ -24,6 +24,7 @@ export const PUNCH_FIELDS = { shift: ['clockIn', 'clockOut'], break: ['start', '
 
 const asText = (value) => String(value ?? '');
 const isLostPunch = (entry) => entry.reason === STOCK_REASONS.lostPunch;
+const shownValues = (entry) => (isLostPunch(entry) ? [entry.oldValue] : [entry.oldValue, entry.newValue]);
 
 /** The `updatedAt` for a write to `record`: above its own, and above any version held aside for it. */
 export const versionAfter = ({ updatedAt, held }, now) =>
@@ -56,7 +57,7 @@ export function logLostPunches(loser, winner, entries) {
       (entry) =>
         entry.entityId === loser.id &&
         entry.field === field &&
-        [entry.oldValue, entry.newValue].includes(loser[field]),
+        shownValues(entry).includes(loser[field]),
     );
   return (PUNCH_FIELDS[winner.entity] ?? [])
     .filter((field) => loser[field] && loser[field] !== winner[field] && !isMentioned(field))

@@ -4,7 +4,6 @@ import staticFiles from '@fastify/static';
 
 export async function webAppRoutes(app) {
   await app.register(helmet, {
-    crossOriginEmbedderPolicy: true,
     contentSecurityPolicy: {
       directives: {
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],

@@ -1,10 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useToday } from './useTime.js';
 import { useTimebook } from './useTimebook.js';
 
 /** Every screen shares this one read, so it is kept fresh whichever has the focus. */
 export function useJobOrderList() {
-  return useQuery({ queryKey: ['jobOrders'], queryFn: useTimebook().jobOrders.list });
+  return useQuery({ queryKey: ['jobOrders', useToday()], queryFn: useTimebook().jobOrders.list, placeholderData: keepPreviousData });
 }
 
 /** The job orders, those that a new shift can go under, and the one in use on the Clock. */

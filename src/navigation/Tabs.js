@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon.js';
@@ -20,6 +22,9 @@ const TABS = [
   { name: 'Settings', icon: 'cog', component: SettingsScreen },
 ];
 
+/** On the web a hidden tab stays in the page, where the keyboard could still reach its buttons. */
+const TabPage = ({ children }) => <View inert={!useIsFocused()} style={StyleSheet.absoluteFill}>{children}</View>;
+
 export function Tabs() {
   const { t } = useWording();
   const { colors } = useTheme();
@@ -33,7 +38,7 @@ export function Tabs() {
     tabBarAllowFontScaling: false,
   };
   return (
-    <Tab.Navigator screenOptions={screenOptions}>
+    <Tab.Navigator screenOptions={screenOptions} screenLayout={({ children }) => <TabPage>{children}</TabPage>}>
       {TABS.map(({ name, icon, component }) => (
         <Tab.Screen
           key={name}

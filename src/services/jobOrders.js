@@ -1,3 +1,4 @@
+import { isWithin, jobOrderPeriod } from '../../core/calendar.js';
 import { isOpen } from '../../core/clock.js';
 import { planDeletion } from '../../core/corrections.js';
 import { logChanges, readHistory, STOCK_REASONS } from '../../core/history.js';
@@ -6,12 +7,15 @@ import { readBookmarks, setBookmarks } from './db/bookmarks.js';
 import { saveRecords } from './db/outbox.js';
 import { allJobOrders, childRecords, live, payloadText, recordById } from './db/records.js';
 import { shiftExtent } from './db/shifts.js';
-import { writeContext } from './moment.js';
+import { today, writeContext } from './moment.js';
 
 const idsOf = (records) => records.map(({ id }) => id);
 const liveChildren = async (tx, entity, parentIds) => live(await childRecords(tx, entity, parentIds));
-const currentFirst = (a, b) =>
-  a.deleted - b.deleted || b.active - a.active || b.startDate.localeCompare(a.startDate);
+
+function currentFirst(date) {
+  const isUnderWay = (order) => isWithin(date, jobOrderPeriod(order));
+  return (a, b) => a.deleted - b.deleted || b.active - a.active || isUnderWay(b) - isUnderWay(a) || b.startDate.localeCompare(a.startDate);
+}
 
 export async function readRates(tx, jobOrderId) {
   const jobOrder = await recordById(tx, jobOrderId);
@@ -95,7 +99,7 @@ export function createJobOrders({ db, device, userId }) {
   return {
     save: (jobOrder, options = {}) => db.write((tx) => save(tx, jobOrder, options)),
     remove: (id, reason) => db.write((tx) => remove(tx, id, reason)),
-    choose: (jobOrderId) => db.write((tx) => setBookmarks(tx, { jobOrderId })),
+    choose: (jobOrderId) => db.write((tx) => setBookmarks(tx, { jobOrderId, chosenOn: today(device) })),
 
     /** A deleted job order is listed only while it has shifts, which another phone must have sent. */
     list: () =>
@@ -103,7 +107,11 @@ export function createJobOrders({ db, device, userId }) {
         const jobOrders = [];
         for (const order of await allJobOrders(tx))
           if (!order.deleted || (await shiftExtent(tx, order.id)).count > 0) jobOrders.push(order);
-        return { jobOrders: jobOrders.sort(currentFirst), chosenId: (await readBookmarks(tx)).jobOrderId };
+        const date = today(device);
+        const { jobOrderId, chosenOn } = await readBookmarks(tx);
+        // A choice lapses when its job order ends, unless it was made after that.
+        const chosen = jobOrders.find(({ id, endDate }) => id === jobOrderId && (date <= endDate || endDate < chosenOn));
+        return { jobOrders: jobOrders.sort(currentFirst(date)), chosenId: chosen?.id ?? null };
       }),
 
     read: (id) =>

@@ -40,3 +40,15 @@ test('deleting is blocked by an open shift, and otherwise logs each shift that g
   assert.deepEqual([(await jobOrders.list()).jobOrders, await phone.paystubs.list()], [[], []]);
   assert.equal((await phone.shift(id)).editLogs[0].reason, 'Mistake');
 });
+
+test('the job order under way comes first, and a choice lapses when its job order ends', async () => {
+  const phone = await lonePhone();
+  const winterId = await phone.addJobOrder({ startDate: '2026-12-01', endDate: '2026-12-31' });
+  const offered = () => phone.jobOrders.list().then(({ jobOrders, chosenId }) => [jobOrders[0].id, chosenId]);
+  await phone.jobOrders.choose(phone.jobOrderId);
+  assert.deepEqual(await offered(), [phone.jobOrderId, phone.jobOrderId]);
+  phone.at('12-01 06:00');
+  assert.deepEqual(await offered(), [winterId, null]);
+  await phone.jobOrders.choose(phone.jobOrderId);
+  assert.deepEqual(await offered(), [winterId, phone.jobOrderId]);
+});

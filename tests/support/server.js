@@ -110,8 +110,8 @@ export async function startServer(settings, { command = [process.execPath, CLI],
       codesRead.set(contact, server.output.lastIndexOf(prefix));
       return server.output.substr(codesRead.get(contact) + prefix.length, 6);
     },
-    async signIn(email = newEmail()) {
-      await server.call('/auth/request-code', { json: { email } });
+    async signIn(email = newEmail(), language) {
+      await server.call('/auth/request-code', { json: { email, language } });
       return clientOf(
         server,
         (await server.call('/auth/verify', { json: { email, code: await server.codeFor(email) } })).body,

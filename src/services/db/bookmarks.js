@@ -1,6 +1,6 @@
 // Where this phone stands in one account: its sync stamps, and the job order chosen on the Clock.
 
-const DEFAULTS = { cursor: 0, seen: 0, lastSyncedAt: null, jobOrderId: null };
+const DEFAULTS = { cursor: 0, seen: 0, lastSyncedAt: null, jobOrderId: null, chosenOn: null };
 
 export async function readBookmarks(tx) {
   const rows = await tx.all('SELECT name, value FROM bookmarks');
