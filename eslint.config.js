@@ -65,6 +65,9 @@ export default [
     files: ['src/screens/**', 'src/components/**'],
     rules: { ...forbid('expo-sqlite', 'expo-secure-store'), 'no-restricted-globals': ['error', 'fetch'] },
   },
-  { files: ['**/*.web.js', 'tests/browser/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['**/*.web.js', 'tests/browser/**', 'tests/support/browser.js', 'bench/**'],
+    languageOptions: { globals: globals.browser },
+  },
   { files: ['tests/phone/**'], languageOptions: { globals: globals.jest } },
 ];

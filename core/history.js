@@ -55,9 +55,7 @@ export function logLostPunches(loser, winner, entries) {
   const isMentioned = (field) =>
     entries.some(
       (entry) =>
-        entry.entityId === loser.id &&
-        entry.field === field &&
-        shownValues(entry).includes(loser[field]),
+        entry.entityId === loser.id && entry.field === field && shownValues(entry).includes(loser[field]),
     );
   return (PUNCH_FIELDS[winner.entity] ?? [])
     .filter((field) => loser[field] && loser[field] !== winner[field] && !isMentioned(field))

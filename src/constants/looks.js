@@ -13,7 +13,7 @@ export const PUNCH_LOOKS = {
 export const STRETCH_LOOKS = {
   work: { icon: 'sprout', color: 'primary', tone: 'info' },
   meal: { icon: 'silverware-fork-knife', color: 'tertiary', tone: 'waiting' },
-  rest: { icon: 'cup-water', color: 'secondary', tone: 'done' },
+  rest: { icon: 'coffee-outline', color: 'secondary', tone: 'done' },
 };
 
 export const STANDING_LOOKS = {

@@ -5,7 +5,11 @@ import { useTimebook } from './useTimebook.js';
 
 /** Every screen shares this one read, so it is kept fresh whichever has the focus. */
 export function useJobOrderList() {
-  return useQuery({ queryKey: ['jobOrders', useToday()], queryFn: useTimebook().jobOrders.list, placeholderData: keepPreviousData });
+  return useQuery({
+    queryKey: ['jobOrders', useToday()],
+    queryFn: useTimebook().jobOrders.list,
+    placeholderData: keepPreviousData,
+  });
 }
 
 /** The job orders, those that a new shift can go under, and the one in use on the Clock. */

@@ -23,7 +23,11 @@ const TABS = [
 ];
 
 /** On the web a hidden tab stays in the page, where the keyboard could still reach its buttons. */
-const TabPage = ({ children }) => <View inert={!useIsFocused()} style={StyleSheet.absoluteFill}>{children}</View>;
+const TabPage = ({ children }) => (
+  <View inert={!useIsFocused()} style={StyleSheet.absoluteFill}>
+    {children}
+  </View>
+);
 
 export function Tabs() {
   const { t } = useWording();
@@ -38,7 +42,10 @@ export function Tabs() {
     tabBarAllowFontScaling: false,
   };
   return (
-    <Tab.Navigator screenOptions={screenOptions} screenLayout={({ children }) => <TabPage>{children}</TabPage>}>
+    <Tab.Navigator
+      screenOptions={screenOptions}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+    >
       {TABS.map(({ name, icon, component }) => (
         <Tab.Screen
           key={name}

@@ -14,7 +14,11 @@ const liveChildren = async (tx, entity, parentIds) => live(await childRecords(tx
 
 function currentFirst(date) {
   const isUnderWay = (order) => isWithin(date, jobOrderPeriod(order));
-  return (a, b) => a.deleted - b.deleted || b.active - a.active || isUnderWay(b) - isUnderWay(a) || b.startDate.localeCompare(a.startDate);
+  return (a, b) =>
+    a.deleted - b.deleted ||
+    b.active - a.active ||
+    isUnderWay(b) - isUnderWay(a) ||
+    b.startDate.localeCompare(a.startDate);
 }
 
 export async function readRates(tx, jobOrderId) {
@@ -110,7 +114,9 @@ export function createJobOrders({ db, device, userId }) {
         const date = today(device);
         const { jobOrderId, chosenOn } = await readBookmarks(tx);
         // A choice lapses when its job order ends, unless it was made after that.
-        const chosen = jobOrders.find(({ id, endDate }) => id === jobOrderId && (date <= endDate || endDate < chosenOn));
+        const chosen = jobOrders.find(
+          ({ id, endDate }) => id === jobOrderId && (date <= endDate || endDate < chosenOn),
+        );
         return { jobOrders: jobOrders.sort(currentFirst(date)), chosenId: chosen?.id ?? null };
       }),
 

@@ -42,7 +42,13 @@ test('a rest break is listed and not subtracted, on the screen and in the PDF', 
   await expect(phone.page.getByTestId('total-rest')).toContainText('0:15');
   await phone.tab('Summary');
   const text = (await printedPages(phone, await phone.exportedHtml(), 'one-shift')).join(' ');
-  for (const line of ['8 h default 8:00 AM – 4:30 PM', 'Rest break · paid · 10:00 AM – 10:15 AM · 0:15', 'Offered hours 56 h', 'Worked 8:30 (8.5 h)']) expect(text).toContain(line);
+  for (const line of [
+    '8 h default 8:00 AM – 4:30 PM',
+    'Rest break · paid · 10:00 AM – 10:15 AM · 0:15',
+    'Offered hours 56 h',
+    'Worked 8:30 (8.5 h)',
+  ])
+    expect(text).toContain(line);
 });
 
 test('during a break, End break is the only punch', async ({ phone }) => {
@@ -82,7 +88,9 @@ test('a paystub that does not add up is blocked, and 36 hours paid for 40 is fla
   await sees(phone, '4 h less on the paystub');
 });
 
-test('with location denied the shift is saved without coordinates, and the notice shows once', async ({ open }) => {
+test('with location denied the shift is saved without coordinates, and the notice shows once', async ({
+  open,
+}) => {
   const phone = await open({ permissions: [] });
   await phone.signIn(newEmail());
   await phone.addJobOrder();

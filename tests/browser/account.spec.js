@@ -10,7 +10,10 @@ async function syncNow(phone) {
   await phone.back();
 }
 
-test('a phone number without a country is asked about, and the language chosen here stays', async ({ open, server }) => {
+test('a phone number without a country is asked about, and the language chosen here stays', async ({
+  open,
+  server,
+}) => {
   const phone = await open();
   await phone.choose('Español');
   await phone.fill({ 'Correo o teléfono': '(662) 234-5678' });
@@ -29,7 +32,10 @@ test('a shift closed on another phone can be kept running, or accepted', async (
   await phone.punch('08:00', 'Clock in');
   await syncNow(phone);
   const second = await phone.second();
-  for (const [time, shown, answer, nextPunch] of [['12:00', '12:00 PM', 'Keep working', 'Clock out'], ['16:30', '4:30 PM', 'Accept', 'Clock in']]) {
+  for (const [time, shown, answer, nextPunch] of [
+    ['12:00', '12:00 PM', 'Keep working', 'Clock out'],
+    ['16:30', '4:30 PM', 'Accept', 'Clock in'],
+  ]) {
     await second.punch(time, 'Clock out');
     await syncNow(second);
     await syncNow(phone);
@@ -101,7 +107,10 @@ test('deleting the account needs the server, and another phone may export first'
   await sees(second, 'Email or phone');
 });
 
-test('after the server loses the account, the worker signs in again and uploads the records', async ({ phone, server }) => {
+test('after the server loses the account, the worker signs in again and uploads the records', async ({
+  phone,
+  server,
+}) => {
   await server.stop();
   server.env.DATA_DIR = scratchDir();
   await server.start();

@@ -35,7 +35,10 @@ test('one bad week comes out right', async ({ phone }) => {
     await phone.punch('07-14 06:05', 'Clock out');
     await phone.fill({ 'Clock out time': '04:00' });
     await saveWith(phone, 'Forgot to punch');
-    await sees(phone, 'Clock out (Jul 13, 4:00 AM) must be at least 1 minute after clock in (Jul 13, 6:00 AM)');
+    await sees(
+      phone,
+      'Clock out (Jul 13, 4:00 AM) must be at least 1 minute after clock in (Jul 13, 6:00 AM)',
+    );
     await snap(phone, 'refused-correction');
     await phone.fill({ 'Clock out time': '16:00' });
     await sees(phone, 'New net time: 10:00');
@@ -66,7 +69,12 @@ test('one bad week comes out right', async ({ phone }) => {
     await phone.tap(/^Wednesday, Jul 15/);
     await phone.tap('Add a missed shift');
     await phone.tap('Add a break');
-    await phone.fill({ 'Clock in time': '07:00', 'Clock out time': '15:30', 'Break start time': '12:00', 'Break end time': '12:30' });
+    await phone.fill({
+      'Clock in time': '07:00',
+      'Clock out time': '15:30',
+      'Break start time': '12:00',
+      'Break end time': '12:30',
+    });
     await phone.tap('Save');
     await sees(phone, 'Give a reason');
     await saveWith(phone, 'Phone was dead');
@@ -86,7 +94,14 @@ test('one bad week comes out right', async ({ phone }) => {
   await phone.setTime('07-21 08:00');
   await sees(phone, 'Jul 20 – Jul 26');
   await phone.tap('Previous week');
-  for (const day of ['13, 2026: 10:00', '14, 2026: 8:00', '15, 2026: 8:00', '16, 2026: 7:00', '17, 2026: 0:00']) await expect(phone.button(new RegExp(day))).toBeVisible();
+  for (const day of [
+    '13, 2026: 10:00',
+    '14, 2026: 8:00',
+    '15, 2026: 8:00',
+    '16, 2026: 7:00',
+    '17, 2026: 0:00',
+  ])
+    await expect(phone.button(new RegExp(day))).toBeVisible();
   await phone.tab('Summary');
   await phone.choose('Last week');
   await sees(phone, '$495.00');
@@ -125,7 +140,19 @@ test('a repeated hour is asked about', async ({ phone }) => {
 test('the Clock fits a 360 x 640 screen down to the totals, with field-sized buttons', async ({ phone }) => {
   await phone.context.setOffline(true);
   await phone.punch('08:00', 'Clock in');
-  const [punch, meal, totals, tabs] = await Promise.all([phone.button('Clock out'), phone.button('Meal break'), phone.page.getByTestId('total-net'), phone.page.getByRole('tablist')].map((part) => phone.button('Rest break').waitFor().then(() => part.boundingBox())));
+  const [punch, meal, totals, tabs] = await Promise.all(
+    [
+      phone.button('Clock out'),
+      phone.button('Meal break'),
+      phone.page.getByTestId('total-net'),
+      phone.page.getByRole('tablist'),
+    ].map((part) =>
+      phone
+        .button('Rest break')
+        .waitFor()
+        .then(() => part.boundingBox()),
+    ),
+  );
   expect([punch.width, punch.height, meal.height]).toEqual([160, 160, 64]);
   expect(totals.y + totals.height).toBeLessThan(tabs.y);
 });

@@ -19,7 +19,8 @@ export const test = base.extend({
     const phones = [];
     await use(async (options) => phones[phones.push(await openPhone(server, options)) - 1]);
     for (const [index, { page, context }] of phones.entries()) {
-      if (test.info().status !== 'passed' && !page.isClosed()) await page.screenshot({ path: test.info().outputPath(`failure-${index}.png`) });
+      if (test.info().status !== 'passed' && !page.isClosed())
+        await page.screenshot({ path: test.info().outputPath(`failure-${index}.png`) });
       await context.close();
     }
     expect(phones.flatMap(({ faults }) => faults)).toEqual([]);
@@ -47,5 +48,8 @@ export async function printedPages({ context }, html, name) {
   await page.pdf({ path, preferCSSPageSize: true });
   await page.close();
   expect(execFileSync('pdfinfo', [path], { encoding: 'utf8' })).toContain('(letter)');
-  return execFileSync('pdftotext', ['-raw', path, '-'], { encoding: 'utf8' }).split('\f').slice(0, -1).map((text) => text.replace(/\s+/g, ' '));
+  return execFileSync('pdftotext', ['-raw', path, '-'], { encoding: 'utf8' })
+    .split('\f')
+    .slice(0, -1)
+    .map((text) => text.replace(/\s+/g, ' '));
 }

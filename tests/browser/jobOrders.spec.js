@@ -6,7 +6,9 @@ async function openForm(phone) {
   await phone.tap('Edit job order');
 }
 
-test('bad input is explained and kept, leaving asks first, and a new rate is confirmed and logged', async ({ phone }) => {
+test('bad input is explained and kept, leaving asks first, and a new rate is confirmed and logged', async ({
+  phone,
+}) => {
   await phone.punch('08:00', 'Clock in');
   await openForm(phone);
   await phone.fill({ 'Hourly rate': '1,234' });
@@ -39,7 +41,13 @@ test('deleting is blocked by an open shift, and otherwise says what goes with it
 test('two job orders in one day, and a shift moved from one to the other', async ({ phone }) => {
   await phone.tap('Job orders');
   await phone.tap('Add job order');
-  await phone.fill({ Employer: 'Valley Packing', 'Start date': '2026-08-01', 'End date': '2026-08-31', 'Hourly rate': '20', 'Offered hours per day': '7:30' });
+  await phone.fill({
+    Employer: 'Valley Packing',
+    'Start date': '2026-08-01',
+    'End date': '2026-08-31',
+    'Hourly rate': '20',
+    'Offered hours per day': '7:30',
+  });
   await phone.tap('Save');
   await sees(phone, 'Aug 1 – Aug 31, 2026');
   await phone.back();

@@ -2,15 +2,30 @@ import sharp from 'sharp';
 import { plainImage } from '../support/photos.js';
 import { expect, sees, test } from './fixtures.js';
 
-test('a sideways photo is kept through a blocked save and a failed upload, and arrives upright, small and bare', async ({ phone, server }) => {
+test('a sideways photo is kept through a blocked save and a failed upload, and arrives upright, small and bare', async ({
+  phone,
+  server,
+}) => {
   await phone.tab('Paystubs');
   await phone.tap('Add paystub');
-  await phone.pickFile({ buffer: await plainImage('tan', 3000, 2000).withMetadata({ orientation: 6 }).withExifMerge({ IFD0: { Make: 'Camera' } }).jpeg().toBuffer() });
+  await phone.pickFile({
+    buffer: await plainImage('tan', 3000, 2000)
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD0: { Make: 'Camera' } })
+      .jpeg()
+      .toBuffer(),
+  });
   const photoOn = ({ page }) => page.getByRole('img', { name: 'Photo of the paystub' });
   await expect(photoOn(phone)).toBeAttached();
   await phone.pickFile({ buffer: Buffer.from('not a photo') });
   await sees(phone, 'That file is not an image');
-  await phone.fill({ 'Period start': '2026-07-06', 'Period end': '2026-07-12', 'Hours paid': '36', Gross: '$1,234.56', Deductions: '0' });
+  await phone.fill({
+    'Period start': '2026-07-06',
+    'Period end': '2026-07-12',
+    'Hours paid': '36',
+    Gross: '$1,234.56',
+    Deductions: '0',
+  });
   await phone.tap('Save');
   await sees(phone, 'Fill this in.');
 

@@ -30,7 +30,15 @@ for (const language of ['en', 'es']) {
     const html = await phone.exportedHtml();
     expect(html).toContain(`<title>${t('report.fileName')}-b-Pena-Hijos-b-2026-07-06_2026-07-12</title>`);
     const week = (await printedPages(phone, html, `week-${language}`)).join(' ');
-    for (const part of [EMPLOYER, 'Loading <trucks>', 'Recorded twice', 'Rain & mud', t('history.shiftDeleted'), t('report.workerName')]) expect(week).toContain(part);
+    for (const part of [
+      EMPLOYER,
+      'Loading <trucks>',
+      'Recorded twice',
+      'Rain & mud',
+      t('history.shiftDeleted'),
+      t('report.workerName'),
+    ])
+      expect(week).toContain(part);
     expect(week).not.toMatch(/-121\.\d|missing/);
     await sees(phone, new RegExp(`${t('summary.earnings')} (\\S+)`).exec(week)[1]);
 

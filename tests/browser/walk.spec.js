@@ -13,36 +13,59 @@ const SETUPS = [
 
 // A browser has no font scale, so this doubles each text as a phone would, but for those that the app caps.
 function doubleText(cappedLabels) {
-  for (const element of document.querySelectorAll('[dir=auto]:not([data-doubled], [aria-hidden], [role=tablist] *, [role=timer])')) {
+  for (const element of document.querySelectorAll(
+    '[dir=auto]:not([data-doubled], [aria-hidden], [role=tablist] *, [role=timer])',
+  )) {
     if (cappedLabels.includes(element.textContent)) continue;
     const { fontSize, lineHeight } = getComputedStyle(element);
-    Object.assign(element.style, { fontSize: `calc(2 * ${fontSize})`, lineHeight: `calc(2 * ${lineHeight})` });
+    Object.assign(element.style, {
+      fontSize: `calc(2 * ${fontSize})`,
+      lineHeight: `calc(2 * ${lineHeight})`,
+    });
     element.dataset.doubled = 'true';
   }
 }
 
 const clippedTexts = () =>
   [...document.querySelectorAll('[dir=auto]:not(input, [aria-hidden=true], [aria-hidden=true] *)')]
-    .filter((element) => element.scrollWidth > element.clientWidth + 1 || element.getBoundingClientRect().right > innerWidth)
+    .filter(
+      (element) =>
+        element.scrollWidth > element.clientWidth + 1 || element.getBoundingClientRect().right > innerWidth,
+    )
     .map((element) => element.textContent);
 
 for (const { language, width, colorScheme, largeText } of SETUPS) {
   const setup = [language, width, colorScheme, ...(largeText ? ['large'] : [])].join('-');
 
-  test(`from sign-in to PDF, nothing is clipped, untranslated or inaccessible (${setup})`, async ({ open }) => {
+  test(`from sign-in to PDF, nothing is clipped, untranslated or inaccessible (${setup})`, async ({
+    open,
+  }) => {
     test.slow();
-    const phone = await open({ language, colorScheme, viewport: { width, height: width === 320 ? 568 : 640 } });
+    const phone = await open({
+      language,
+      colorScheme,
+      viewport: { width, height: width === 320 ? 568 : 640 },
+    });
     const { t, page } = phone;
     const tap = (key) => phone.tap(t(key));
     let step = 10;
 
     async function inspect(name, waitKey) {
       await sees(phone, t(waitKey));
-      if (largeText) await page.evaluate(doubleText, ['clockIn', 'clockOut', 'endBreak'].map((key) => t(`clock.${key}`)));
+      if (largeText)
+        await page.evaluate(
+          doubleText,
+          ['clockIn', 'clockOut', 'endBreak'].map((key) => t(`clock.${key}`)),
+        );
       const { violations } = await new AxeBuilder({ page }).setLegacyMode().exclude('iframe').analyze();
       await snap(phone, `${setup}/${step++}-${name}`);
       const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-      expect.soft(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`), name).toEqual([]);
+      expect
+        .soft(
+          serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+          name,
+        )
+        .toEqual([]);
       expect.soft(await page.evaluate(clippedTexts), name).toEqual([]);
       expect.soft(await page.innerText('body'), name).not.toMatch(/\[missing|undefined|NaN/);
     }
@@ -62,7 +85,13 @@ for (const { language, width, colorScheme, largeText } of SETUPS) {
     await inspect('clock-out', 'clock.noPunches');
 
     await phone.context.setOffline(true);
-    for (const [time, key] of [['06:02', 'clock.clockIn'], ['08:10', 'breaks.rest'], ['08:20', 'clock.endBreak'], ['11:00', 'breaks.meal']]) await phone.punch(time, t(key));
+    for (const [time, key] of [
+      ['06:02', 'clock.clockIn'],
+      ['08:10', 'breaks.rest'],
+      ['08:20', 'clock.endBreak'],
+      ['11:00', 'breaks.meal'],
+    ])
+      await phone.punch(time, t(key));
     await inspect('clock-break', 'clock.endBreak');
     await phone.punch('11:30:09', t('clock.endBreak'));
     await inspect('clock-working', 'clock.clockOut');
@@ -105,7 +134,14 @@ for (const { language, width, colorScheme, largeText } of SETUPS) {
     await tap('paystubs.add');
     await inspect('paystub-form', 'paystubs.figures');
     await phone.pickFile({ buffer: await jpeg('tan') });
-    await phone.fillKeys('paystubs.fields', { periodStart: '2026-07-13', periodEnd: '2026-07-19', hoursPaid: '7', gross: '165', deductions: '15', net: '150' });
+    await phone.fillKeys('paystubs.fields', {
+      periodStart: '2026-07-13',
+      periodEnd: '2026-07-19',
+      hoursPaid: '7',
+      gross: '165',
+      deductions: '15',
+      net: '150',
+    });
     await tap('common.save');
     await inspect('paystub', 'paystubs.compare.recorded');
     await phone.back();

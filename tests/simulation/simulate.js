@@ -14,7 +14,11 @@ const STEPS = 80;
 const DAY_MS = 1440 * MINUTE_MS;
 
 // Net minutes are derived on each phone, and checked apart. An unchanged user record is never pushed.
-const contents = (records) => records.filter(({ entity }) => entity !== 'user').map((record) => payloadText({ ...record, netMinutes: 0 })).sort();
+const contents = (records) =>
+  records
+    .filter(({ entity }) => entity !== 'user')
+    .map((record) => payloadText({ ...record, netMinutes: 0 }))
+    .sort();
 
 async function comeToRest(world, phones) {
   for (let round = 0, last; round < 12; round++) {
@@ -29,11 +33,7 @@ async function comeToRest(world, phones) {
 async function checkOutcome(world, phones, shownPunches) {
   const stored = await world.records();
   for (const phone of phones) {
-    assert.deepEqual(
-      contents(await phone.records()),
-      contents(stored),
-      'a phone and the server differ',
-    );
+    assert.deepEqual(contents(await phone.records()), contents(stored), 'a phone and the server differ');
     assert.deepEqual(await phone.current().badge(), ['synced']);
   }
   const punched = stored.filter(({ entity }) => entity === 'shift' || entity === 'break');
@@ -49,7 +49,10 @@ async function checkOutcome(world, phones, shownPunches) {
       (entry) =>
         entry.entityId === id && entry.field === field && [entry.oldValue, entry.newValue].includes(value),
     );
-    assert.ok(inHistory || punched.find((record) => record.id === id)[field] === value, `a punch vanished: ${field} ${value}`);
+    assert.ok(
+      inHistory || punched.find((record) => record.id === id)[field] === value,
+      `a punch vanished: ${field} ${value}`,
+    );
     assert.equal(shift.netMinutes, netMinutesOf(shift), 'net minutes are stale');
   }
   for (const { id, updatedAt } of world.pushedVersions) {
