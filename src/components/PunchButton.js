@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACE.medium,
+    marginBottom: SPACE.small,
     borderRadius: RADIUS.round,
     borderWidth: SIZE.punchRing,
   },

@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { FAB, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SIZE, SPACE } from '../constants/theme.js';
+import { DISPLAY_TEXT_SCALE, RADIUS, SIZE, SPACE } from '../constants/theme.js';
 import { useWording } from '../i18n/useWording.js';
 import { Footer } from './Footer.js';
 import { IconAction } from './IconAction.js';
@@ -22,7 +22,9 @@ export function Screen({ title, onBack, corner, footer, add, inTabs = false, chi
       >
         <View style={[styles.header, onBack && styles.headerWithBack]}>
           {onBack && <IconAction icon="arrow-left" label={t('common.back')} onPress={onBack} />}
-          <Title style={styles.title}>{title}</Title>
+          <Title maxFontSizeMultiplier={DISPLAY_TEXT_SCALE} style={styles.title}>
+            {title}
+          </Title>
           {corner}
         </View>
         <ScrollView

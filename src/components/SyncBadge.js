@@ -27,5 +27,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'flex-end',
     gap: SPACE.tight,
+    paddingVertical: SPACE.tight,
   },
 });

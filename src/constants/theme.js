@@ -14,6 +14,7 @@ export const SIZE = {
   icon: 24,
   smallIcon: 16,
   largeIcon: 44,
+  appIcon: 64,
   dayBar: 32,
   header: 56,
   tabBar: 60,

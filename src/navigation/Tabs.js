@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon.js';
-import { SIZE, TYPE } from '../constants/theme.js';
+import { SIZE, SPACE, TYPE } from '../constants/theme.js';
 import { useWording } from '../i18n/useWording.js';
 import { ClockScreen } from '../screens/ClockScreen.js';
 import { DaysScreen } from '../screens/DaysScreen.js';
@@ -31,13 +31,13 @@ const TabPage = ({ children }) => (
 
 export function Tabs() {
   const { t } = useWording();
-  const { colors } = useTheme();
+  const { colors, fonts } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const screenOptions = {
     headerShown: false,
     tabBarInactiveTintColor: colors.onSurfaceVariant,
     tabBarStyle: { height: SIZE.tabBar + bottom },
-    tabBarLabelStyle: TYPE.tab,
+    tabBarLabelStyle: [fonts.default, styles.label],
     // Five words share the width, and larger ones would be cut.
     tabBarAllowFontScaling: false,
   };
@@ -63,3 +63,8 @@ export function Tabs() {
     </Tab.Navigator>
   );
 }
+
+// A label takes its tab's padding too, which "Resumen" needs on a 320 dp screen.
+const styles = StyleSheet.create({
+  label: { ...TYPE.tab, marginHorizontal: -SPACE.tight, maxWidth: SIZE.field },
+});

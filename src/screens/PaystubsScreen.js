@@ -7,7 +7,6 @@ import { SectionCard } from '../components/SectionCard.js';
 import { ShowMore } from '../components/ShowMore.js';
 import { useJobOrders } from '../hooks/useJobOrders.js';
 import { useRead } from '../hooks/useTimebook.js';
-import { joined } from '../i18n/phrases.js';
 import { useWording } from '../i18n/useWording.js';
 import { NoJobOrder } from './parts/NoJobOrder.js';
 import { UploadState } from './parts/UploadState.js';
@@ -27,9 +26,9 @@ export function PaystubsScreen({ navigation }) {
       <ListRow
         icon="receipt-text-outline"
         title={period(paystubPeriod(paystub))}
-        detail={joined(
-          ...['gross', 'net'].map((name) => `${t(`paystubs.fields.${name}`)} ${dollars(paystub[name])}`),
-        )}
+        detail={['gross', 'net']
+          .map((name) => `${t(`paystubs.fields.${name}`)} ${dollars(paystub[name])}`)
+          .join('\n')}
         onPress={() => navigation.navigate('Paystub', { paystubId: paystub.id })}
       />
       <UploadState paystub={paystub} />

@@ -5,10 +5,10 @@ import { Refusal } from '../../core/refusal.js';
 import { ActionButton } from '../components/ActionButton.js';
 import { ChoiceDialog } from '../components/ChoiceDialog.js';
 import { Choices } from '../components/Choices.js';
-import { EmptyState } from '../components/EmptyState.js';
 import { SaveBar } from '../components/SaveBar.js';
 import { Screen } from '../components/Screen.js';
 import { TextField } from '../components/TextField.js';
+import { Welcome } from '../components/Welcome.js';
 import { useAccount, usePreference } from '../hooks/useAccount.js';
 import { useAction } from '../hooks/useAction.js';
 import { useWording } from '../i18n/useWording.js';
@@ -76,6 +76,7 @@ export function SignInScreen({ navigation }) {
         <SaveBar action={action} icon="arrow-right" label={t(sentTo ? 'signIn.submit' : 'signIn.sendCode')} />
       }
     >
+      <Welcome />
       <Choices
         label={t('settings.language')}
         options={LANGUAGES}
@@ -111,7 +112,6 @@ export function SignInScreen({ navigation }) {
             autoCorrect={false}
             onSubmitEditing={submit}
           />
-          <EmptyState icon="clock-check-outline" text={t('signIn.pitch')} />
         </>
       )}
       {needsCountry && (

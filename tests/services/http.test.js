@@ -71,3 +71,11 @@ test("a proxy's Retry-After and 413 are understood", async () => {
 test('a server that never answers times out', async () => {
   assert.deepEqual(await pullFailure((_, device) => device.timers.tick(30_000)), ['timeout', undefined, 0]);
 });
+
+test('a photo that arrives cut short, as Android lets it, is not accepted', async () => {
+  const headers = { 'content-type': 'image/jpeg', 'content-length': '1000' };
+  const device = testDevice({ fetch: async () => new Response(new Uint8Array(400), { headers }) });
+  await assert.rejects(createApi({ request: createHttp(device) }).downloadImage('/photo'), {
+    code: 'bad_answer',
+  });
+});

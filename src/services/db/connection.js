@@ -1,6 +1,10 @@
 import pLimit from 'p-limit';
 import { migrate } from './migrations.js';
 
+// A punch that was shown must survive the battery dying a moment later. On iOS that takes `fullfsync` too.
+export const SETTINGS =
+  'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA fullfsync = ON';
+
 /**
  * One connection, used by one piece of work at a time: expo-sqlite lets any query join an open
  * transaction. `driver` is `{exec, run, all, close}`.
@@ -23,8 +27,7 @@ export async function connect(driver) {
       }
     });
 
-  // FULL: a punch that was shown must survive the battery dying a moment later.
-  await driver.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  await driver.exec(SETTINGS);
   await transact(migrate);
 
   return {

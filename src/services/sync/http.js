@@ -56,8 +56,14 @@ async function readAnswer(response, expect) {
 
 export const asJson = (schema) => async (response) => parseJson(schema, await response.text());
 export const asStatus = (status) => (response) => response.status === status;
-export const asImage = async (response) =>
-  response.headers.get('content-type')?.startsWith('image/') && new Uint8Array(await response.arrayBuffer());
+
+export async function asImage(response) {
+  if (!response.headers.get('content-type')?.startsWith('image/')) return null;
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  // On Android, a body cut off by a lost signal arrives as if it were whole.
+  return bytes.length < Number(response.headers.get('content-length')) ? null : bytes;
+}
+
 export const jsonBody = (value) => ({
   method: 'POST',
   headers: { 'content-type': 'application/json' },
