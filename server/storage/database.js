@@ -2,8 +2,11 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import { migrations } from './migrations.js';
+
+const CACHED_SQL_LENGTH = 100_000;
 
 export const sqliteFileIn = (dataDir) => join(dataDir, 'server.db');
 
@@ -12,6 +15,14 @@ function sqliteDialect(dataDir) {
   const database = new Database(sqliteFileIn(dataDir));
   // An acknowledged push must outlive a power cut, and a deleted account must leave the file.
   database.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON');
+  // Kysely prepares every query anew, which is slow.
+  const prepare = database.prepare.bind(database);
+  const statements = new LRUCache({
+    maxSize: CACHED_SQL_LENGTH,
+    sizeCalculation: (_, sql) => sql.length,
+    memoMethod: (sql) => prepare(sql),
+  });
+  database.prepare = (sql) => statements.memo(sql);
   return new SqliteDialect({ database });
 }
 

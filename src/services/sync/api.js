@@ -1,5 +1,5 @@
 // The sync interface: all that the worker knows of the server. Each call resolves or throws an ApiError.
-import { Gzip, strToU8 } from 'fflate';
+import { Deflate } from 'pako/lib/deflate.js';
 import * as z from 'zod/mini';
 import * as field from '../../../core/fields.js';
 import { ApiError, asImage, asJson, asStatus, TRANSFER_TIMEOUT_MS } from './http.js';
@@ -26,14 +26,13 @@ const pullAnswer = asJson(
 
 /** Compresses a slice at a time, so that a tap is served between slices. */
 async function gzipInSlices(text) {
-  const bytes = strToU8(text);
-  const chunks = [];
-  const gzip = new Gzip({ mtime: 0 }, (chunk) => chunks.push(chunk));
+  const bytes = new TextEncoder().encode(text);
+  const gzip = new Deflate({ gzip: true });
   for (let start = 0; start < bytes.length; start += GZIP_SLICE_BYTES) {
     if (start > 0) await new Promise((resolve) => setTimeout(resolve));
     gzip.push(bytes.subarray(start, start + GZIP_SLICE_BYTES), start + GZIP_SLICE_BYTES >= bytes.length);
   }
-  return Uint8Array.from(chunks.flatMap((chunk) => Array.from(chunk)));
+  return gzip.result;
 }
 
 export const createApi = ({ request, isExpired }) => ({
