@@ -26,6 +26,8 @@ const zones = Object.entries(LAYERS).map(([folder, allowed]) => ({
   from: Object.keys(LAYERS).filter((other) => other !== folder && !allowed.includes(other)),
 }));
 
+const FROM_REACT_NATIVE = { process: false, requestAnimationFrame: false, cancelAnimationFrame: false };
+
 const forbid = (...group) => ({ 'no-restricted-imports': ['error', { patterns: [{ group }] }] });
 
 export default [
@@ -50,7 +52,7 @@ export default [
   {
     files: ['App.js', 'src/**'],
     plugins: { 'react-hooks': reactHooks },
-    languageOptions: { globals: { ...globals['shared-node-browser'], process: 'readonly' } },
+    languageOptions: { globals: { ...globals['shared-node-browser'], ...FROM_REACT_NATIVE } },
     rules: {
       'no-console': 'error',
       'react/jsx-no-literals': 'error',

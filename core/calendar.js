@@ -11,8 +11,12 @@ export const plusDays = (date, days) => toCalendarDate(addDays(parseISO(date), d
 
 export const daysBetween = (from, to) => differenceInCalendarDays(parseISO(to), parseISO(from));
 
-export const datesIn = ({ from, to }) =>
-  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => plusDays(from, index));
+export function datesIn({ from, to }) {
+  const first = parseISO(from);
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, index) =>
+    toCalendarDate(addDays(first, index)),
+  );
+}
 
 export const isWithin = (date, { from, to }) => from <= date && date <= to;
 

@@ -97,6 +97,7 @@ function judgeEntries(record, entries) {
 
 /** The entries of `records`, oldest first, each with its `record` and an `outcome`: applied, overruled or lost. */
 export function readHistory(records, entries) {
+  if (entries.length === 0) return [];
   const fieldOrder = ({ record, field }) => LOGGED_FIELDS[record.entity].indexOf(field);
   return records
     .flatMap((record) =>

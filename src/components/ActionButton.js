@@ -1,8 +1,10 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
-import { RADIUS, SIZE, SPACE, TYPE } from '../constants/theme.js';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SIZE, SPACE } from '../constants/theme.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
+import { Strong } from './Typography.js';
+import { usePaint } from './usePaint.js';
 
 const KINDS = {
   main: { fill: 'primary', ink: 'onPrimary', edge: 'primary' },
@@ -13,20 +15,19 @@ const KINDS = {
 /** Paper's button cuts its label to one line; this one wraps, for Spanish and for large text. */
 export function ActionButton({ label, icon, kind = 'plain', busy = false, onPress, style }) {
   const { colors } = useTheme();
+  const paint = usePaint();
   const { fill, ink, edge } = KINDS[kind];
   return (
     <Touchable
       aria-label={label}
       aria-busy={busy}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[edge] }, style]}
+      style={[styles.button, paint.fill[fill], paint.edge[edge], style]}
     >
-      {busy ? (
-        <ActivityIndicator color={colors[ink]} aria-hidden />
-      ) : (
-        icon && <Icon name={icon} color={colors[ink]} />
-      )}
-      <Text style={[styles.label, { color: colors[ink] }]}>{label}</Text>
+      {busy ? <ActivityIndicator color={colors[ink]} aria-hidden /> : icon && <Icon name={icon} ink={ink} />}
+      <Strong ink={ink} style={styles.label}>
+        {label}
+      </Strong>
     </Touchable>
   );
 }
@@ -42,5 +43,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
     borderWidth: 1,
   },
-  label: { ...TYPE.strong, flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,20 +1,21 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { STRETCH_LOOKS } from '../constants/looks.js';
-import { RADIUS, SIZE, SPACE, toneColors } from '../constants/theme.js';
+import { RADIUS, SIZE, SPACE, TONES } from '../constants/theme.js';
 import { useWording } from '../i18n/useWording.js';
 import { Icon } from './Icon.js';
 import { Row } from './Layout.js';
 import { Touchable } from './Touchable.js';
 import { Quiet, Strong } from './Typography.js';
+import { usePaint } from './usePaint.js';
 
-export function BreakButtons({ onStart }) {
+export const BreakButtons = memo(function BreakButtons({ onStart }) {
   const { t } = useWording();
-  const { colors } = useTheme();
+  const paint = usePaint();
   return (
     <Row>
       {['meal', 'rest'].map((type) => {
-        const { fill, ink } = toneColors(colors, STRETCH_LOOKS[type].tone);
+        const { fill, ink } = TONES[STRETCH_LOOKS[type].tone];
         const [label, pay] = [t(`breaks.${type}`), t(`breaks.pay.${type}`)];
         return (
           <Touchable
@@ -22,19 +23,19 @@ export function BreakButtons({ onStart }) {
             aria-label={label}
             accessibilityHint={pay}
             onPress={() => onStart(type)}
-            style={[styles.button, { backgroundColor: fill, borderColor: ink }]}
+            style={[styles.button, paint.fill[fill], paint.edge[ink]]}
           >
-            <Icon name={STRETCH_LOOKS[type].icon} color={ink} />
+            <Icon name={STRETCH_LOOKS[type].icon} ink={ink} />
             <View>
-              <Strong style={{ color: ink }}>{label}</Strong>
-              <Quiet style={{ color: ink }}>{pay}</Quiet>
+              <Strong ink={ink}>{label}</Strong>
+              <Quiet ink={ink}>{pay}</Quiet>
             </View>
           </Touchable>
         );
       })}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,18 +1,19 @@
 import { StyleSheet } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
-import { RADIUS, SIZE, SPACE, toneColors } from '../constants/theme.js';
+import { RADIUS, SIZE, SPACE, TONES } from '../constants/theme.js';
 import { Icon } from './Icon.js';
 import { Row } from './Layout.js';
 import { Touchable } from './Touchable.js';
+import { Label } from './Typography.js';
+import { usePaint } from './usePaint.js';
 
 /** Chips of which one can be chosen. `options` are `{value, label}`. */
 export function Choices({ label, options, value, onChange }) {
-  const { colors } = useTheme();
+  const paint = usePaint();
   return (
     <Row role="radiogroup" aria-label={label}>
       {options.map((option) => {
         const chosen = option.value === value;
-        const { fill, ink } = toneColors(colors, chosen ? 'info' : 'plain');
+        const { fill, ink } = TONES[chosen ? 'info' : 'plain'];
         return (
           <Touchable
             key={option.value}
@@ -20,12 +21,12 @@ export function Choices({ label, options, value, onChange }) {
             aria-checked={chosen}
             aria-label={option.label}
             onPress={() => onChange(option.value)}
-            style={[styles.chip, { backgroundColor: fill, borderColor: chosen ? ink : colors.outline }]}
+            style={[styles.chip, paint.fill[fill], paint.edge[chosen ? ink : 'outline']]}
           >
-            {chosen && <Icon name="check" color={ink} size={SIZE.smallIcon} />}
-            <Text variant="titleSmall" style={[styles.label, { color: ink }]}>
+            {chosen && <Icon name="check" ink={ink} size="small" />}
+            <Label ink={ink} style={styles.label}>
               {option.label}
-            </Text>
+            </Label>
           </Touchable>
         );
       })}

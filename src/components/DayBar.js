@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { sumOf } from '../../core/minutes.js';
 import { STRETCH_LOOKS } from '../constants/looks.js';
 import { RADIUS, SIZE } from '../constants/theme.js';
 import { useWording } from '../i18n/useWording.js';
 import { Row } from './Layout.js';
 import { Tag } from './Tag.js';
+import { usePaint } from './usePaint.js';
 
 /** A shift's work, meals and rests to scale, with their totals as its key. */
 export function DayBar({ stretches }) {
   const { t, duration } = useWording();
-  const { colors } = useTheme();
+  const paint = usePaint();
   const minutesOf = (kind) =>
     sumOf(stretches, (stretch) => (stretch.kind === kind ? stretch.to - stretch.from : 0));
   return (
@@ -19,10 +19,7 @@ export function DayBar({ stretches }) {
         {stretches.map(({ kind, from, to }) => (
           <View
             key={from}
-            style={[
-              styles.stretch,
-              { flexGrow: to - from, backgroundColor: colors[STRETCH_LOOKS[kind].color] },
-            ]}
+            style={[styles.stretch, paint.fill[STRETCH_LOOKS[kind].color], { flexGrow: to - from }]}
           />
         ))}
       </View>

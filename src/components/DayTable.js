@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { SPACE } from '../constants/theme.js';
 import { useWording } from '../i18n/useWording.js';
 import { Body, Quiet } from './Typography.js';
+import { usePaint } from './usePaint.js';
 
 function TableRow({ Cell, cells: [first, ...others] }) {
-  const { colors } = useTheme();
+  const paint = usePaint();
   return (
-    <View accessible style={[styles.row, { borderColor: colors.outlineVariant }]}>
+    <View accessible style={[styles.row, paint.edge.outlineVariant]}>
       <Cell style={styles.date}>{first}</Cell>
       {others.map((text, index) => (
         <Cell key={index} style={styles.number}>

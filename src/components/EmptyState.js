@@ -1,16 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { useTheme } from 'react-native-paper';
-import { SIZE, SPACE } from '../constants/theme.js';
+import { SPACE } from '../constants/theme.js';
 import { ActionButton } from './ActionButton.js';
 import { Icon } from './Icon.js';
 import { SectionCard } from './SectionCard.js';
 import { Body } from './Typography.js';
 
 export function EmptyState({ icon, text, action }) {
-  const { colors } = useTheme();
   return (
     <SectionCard style={styles.card}>
-      <Icon name={icon} color={colors.primary} size={SIZE.largeIcon} />
+      <Icon name={icon} size="large" />
       <Body style={styles.text}>{text}</Body>
       {action && <ActionButton kind="main" style={styles.action} {...action} />}
     </SectionCard>

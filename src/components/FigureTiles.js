@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { SPACE } from '../constants/theme.js';
 import { Row } from './Layout.js';
 import { SectionCard } from './SectionCard.js';
@@ -7,13 +6,12 @@ import { Figure, Quiet } from './Typography.js';
 
 /** Big numbers, two to a row. `tiles` are `{label, value, detail?}`. */
 export function FigureTiles({ tiles }) {
-  const { colors } = useTheme();
   return (
     <Row style={styles.grid}>
       {tiles.map(({ label, value, detail }) => (
         <SectionCard key={label} accessible style={styles.tile}>
           <Quiet>{label}</Quiet>
-          <Figure style={{ color: colors.primary }}>{value}</Figure>
+          <Figure ink="primary">{value}</Figure>
           {detail && <Quiet>{detail}</Quiet>}
         </SectionCard>
       ))}

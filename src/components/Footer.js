@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { SPACE } from '../constants/theme.js';
 import { Column } from './Layout.js';
+import { usePaint } from './usePaint.js';
 
 export function Footer({ children }) {
-  const { colors } = useTheme();
-  return <Column style={[styles.footer, { borderColor: colors.outlineVariant }]}>{children}</Column>;
+  const paint = usePaint();
+  return <Column style={[styles.footer, paint.edge.outlineVariant]}>{children}</Column>;
 }
 
 const styles = StyleSheet.create({

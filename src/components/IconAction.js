@@ -1,14 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { SIZE } from '../constants/theme.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 
 export function IconAction({ icon, label, onPress }) {
-  const { colors } = useTheme();
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.target}>
-      <Icon name={icon} color={colors.primary} />
+      <Icon name={icon} />
     </Touchable>
   );
 }

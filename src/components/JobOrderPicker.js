@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { SIZE, SPACE } from '../constants/theme.js';
 import { jobOrderName, joined } from '../i18n/phrases.js';
 import { useWording } from '../i18n/useWording.js';
@@ -14,7 +13,6 @@ import { Strong } from './Typography.js';
 export function JobOrderPicker({ jobOrder, options, locked = false, onChoose, onManage }) {
   const words = useWording();
   const { t } = words;
-  const { colors } = useTheme();
   const [choosing, setChoosing] = useState(false);
   const close = () => setChoosing(false);
   const name = jobOrderName(words, jobOrder);
@@ -37,7 +35,7 @@ export function JobOrderPicker({ jobOrder, options, locked = false, onChoose, on
         <Strong numberOfLines={2} style={styles.name}>
           {name}
         </Strong>
-        {!locked && <Icon name="menu-down" color={colors.primary} />}
+        {!locked && <Icon name="menu-down" />}
       </Touchable>
       {onManage && <IconAction icon="pencil" label={t('jobOrders.title')} onPress={onManage} />}
       {choosing && (

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { SIZE, SPACE } from '../constants/theme.js';
 import { Icon } from './Icon.js';
 import { Fill } from './Layout.js';
@@ -7,16 +6,15 @@ import { Touchable } from './Touchable.js';
 import { Quiet, Strong } from './Typography.js';
 
 export function ListRow({ icon, title, detail, trailing = 'chevron-right', trailingSize, ...props }) {
-  const { colors } = useTheme();
   const Frame = props.onPress ? Touchable : View;
   return (
     <Frame style={styles.row} {...props}>
-      <Icon name={icon} color={colors.onSurfaceVariant} />
+      <Icon name={icon} ink="onSurfaceVariant" />
       <Fill>
         <Strong>{title}</Strong>
         {detail && <Quiet>{detail}</Quiet>}
       </Fill>
-      {props.onPress && <Icon name={trailing} size={trailingSize} color={colors.primary} />}
+      {props.onPress && <Icon name={trailing} size={trailingSize} />}
     </Frame>
   );
 }
@@ -30,7 +28,7 @@ export function SwitchRow({ value, onChange, ...props }) {
       aria-checked={value}
       aria-label={props.title}
       trailing={trailing}
-      trailingSize={SIZE.largeIcon}
+      trailingSize="large"
       onPress={() => onChange(!value)}
       {...props}
     />

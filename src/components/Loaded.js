@@ -1,6 +1,6 @@
-import { ActivityIndicator } from 'react-native';
 import { useWording } from '../i18n/useWording.js';
 import { Notice } from './Notice.js';
+import { Spinner } from './Spinner.js';
 
 /** Draws `children(data)` once a read has finished. A failed read is an error, never an empty list. */
 export function Loaded({ query, children }) {
@@ -13,6 +13,6 @@ export function Loaded({ query, children }) {
         actions={[{ label: t('common.retry'), onPress: query.refetch }]}
       />
     );
-  if (query.data === undefined) return <ActivityIndicator aria-label={t('common.loading')} />;
+  if (query.data === undefined) return <Spinner />;
   return children(query.data);
 }

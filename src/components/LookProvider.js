@@ -6,10 +6,8 @@ import { StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { THEMES } from '../constants/theme.js';
 import { useWording } from '../i18n/useWording.js';
-import { Icon, ICON_FONT } from './Icon.js';
+import { ICON_FONT } from './Icon.js';
 import { BehindOverlays } from './Overlay.js';
-
-const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
 
 export function LookProvider({ children }) {
   const { language } = useWording();
@@ -20,7 +18,7 @@ export function LookProvider({ children }) {
   return (
     <View lang={language} style={[styles.fill, { backgroundColor: background }]}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
-      <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+      <PaperProvider theme={theme}>
         <BehindOverlays>{(fontLoaded || fontError) && children}</BehindOverlays>
       </PaperProvider>
     </View>

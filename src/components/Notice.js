@@ -1,26 +1,23 @@
 import { StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
-import { RADIUS, SPACE, toneColors } from '../constants/theme.js';
+import { RADIUS, SPACE, TONES } from '../constants/theme.js';
 import { ActionButton } from './ActionButton.js';
 import { Icon } from './Icon.js';
 import { Column, Row } from './Layout.js';
+import { Label } from './Typography.js';
+import { usePaint } from './usePaint.js';
 
 const ICONS = { info: 'information-outline', waiting: 'alert-outline', problem: 'alert-circle-outline' };
 
 export function Notice({ tone = 'waiting', text, actions }) {
-  const { fill, ink } = toneColors(useTheme().colors, tone);
+  const paint = usePaint();
+  const { fill, ink } = TONES[tone];
   return (
-    <Column style={[styles.notice, { backgroundColor: fill }]}>
+    <Column style={[styles.notice, paint.fill[fill]]}>
       <View style={styles.message}>
-        <Icon name={ICONS[tone]} color={ink} />
-        <Text
-          role="alert"
-          accessibilityLiveRegion="polite"
-          variant="titleSmall"
-          style={[styles.text, { color: ink }]}
-        >
+        <Icon name={ICONS[tone]} ink={ink} />
+        <Label role="alert" accessibilityLiveRegion="polite" ink={ink} style={styles.text}>
           {text}
-        </Text>
+        </Label>
       </View>
       {actions && (
         <Row>

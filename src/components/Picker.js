@@ -12,6 +12,7 @@ import { Icon } from './Icon.js';
 import { Sheet } from './Sheet.js';
 import { Touchable } from './Touchable.js';
 import { Body } from './Typography.js';
+import { usePaint } from './usePaint.js';
 
 // A time is picked on a day with no clock change, so that the picker never shifts it.
 const MODES = {
@@ -30,7 +31,8 @@ const MODES = {
 /** The phone's own picker for a `date` (YYYY-MM-DD) or a `time` (HH:mm). */
 export function Picker({ mode, label, value, onChange }) {
   const words = useWording();
-  const { colors, dark } = useTheme();
+  const { dark } = useTheme();
+  const paint = usePaint();
   const [spinning, setSpinning] = useState(null);
   const { icon, toDate, toValue } = MODES[mode];
   const shown = value
@@ -59,10 +61,10 @@ export function Picker({ mode, label, value, onChange }) {
         aria-label={label}
         aria-valuetext={shown}
         onPress={open}
-        style={[styles.field, { borderColor: colors.outline, backgroundColor: colors.background }]}
+        style={[styles.field, paint.edge.outline, paint.fill.background]}
       >
         <Body style={styles.value}>{shown}</Body>
-        <Icon name={icon} color={colors.primary} />
+        <Icon name={icon} />
       </Touchable>
       {spinning && (
         <Sheet

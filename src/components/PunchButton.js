@@ -1,14 +1,14 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { PUNCH_LOOKS } from '../constants/looks.js';
 import { DISPLAY_TEXT_SCALE, RADIUS, SIZE, SPACE } from '../constants/theme.js';
 import { useWording } from '../i18n/useWording.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 import { Figure } from './Typography.js';
+import { usePaint } from './usePaint.js';
 
 export function PunchButton({ state, onPress }) {
-  const { colors } = useTheme();
+  const paint = usePaint();
   const { action, icon } = PUNCH_LOOKS[state];
   const label = useWording().t(`clock.${action}`);
   const size = SIZE.punchButton * Math.min(Math.max(useWindowDimensions().fontScale, 1), DISPLAY_TEXT_SCALE);
@@ -16,13 +16,10 @@ export function PunchButton({ state, onPress }) {
     <Touchable
       aria-label={label}
       onPress={() => onPress(action)}
-      style={[
-        styles.button,
-        { width: size, height: size, backgroundColor: colors[action], borderColor: colors.punchRing },
-      ]}
+      style={[styles.button, paint.fill[action], paint.edge.punchRing, { width: size, height: size }]}
     >
-      <Icon name={icon} color={colors.onPunch} size={SIZE.largeIcon} />
-      <Figure maxFontSizeMultiplier={DISPLAY_TEXT_SCALE} style={[styles.label, { color: colors.onPunch }]}>
+      <Icon name={icon} ink="onPunch" size="large" />
+      <Figure maxFontSizeMultiplier={DISPLAY_TEXT_SCALE} ink="onPunch" style={styles.label}>
         {label}
       </Figure>
     </Touchable>

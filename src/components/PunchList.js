@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTheme } from 'react-native-paper';
 import { dateOf } from '../../core/time.js';
 import { PUNCH_LOOKS, STRETCH_LOOKS } from '../constants/looks.js';
 import { useWording } from '../i18n/useWording.js';
@@ -9,10 +8,9 @@ import { Body, Strong } from './Typography.js';
 
 const PunchRow = memo(function PunchRow({ icon, name, punch, day }) {
   const words = useWording();
-  const { colors } = useTheme();
   return (
     <Row>
-      <Icon name={icon} color={colors.onSurfaceVariant} />
+      <Icon name={icon} ink="onSurfaceVariant" />
       <Fill>
         <Body>{words.t(name)}</Body>
       </Fill>

@@ -1,19 +1,23 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { FAB, useTheme } from 'react-native-paper';
+import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DISPLAY_TEXT_SCALE, RADIUS, SIZE, SPACE } from '../constants/theme.js';
 import { useWording } from '../i18n/useWording.js';
 import { Footer } from './Footer.js';
+import { Icon } from './Icon.js';
 import { IconAction } from './IconAction.js';
 import { Title } from './Typography.js';
+import { usePaint } from './usePaint.js';
+
+const AddIcon = () => <Icon name="plus" ink="onPrimary" />;
 
 /** A title, scrolling content, and a footer that stays above the keyboard. `add` is the round + button. */
 export function Screen({ title, onBack, corner, footer, add, inTabs = false, children }) {
   const { t } = useWording();
-  const { colors } = useTheme();
+  const paint = usePaint();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { backgroundColor: colors.background }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, paint.fill.background]}>
       <View
         style={[
           styles.page,
@@ -37,11 +41,12 @@ export function Screen({ title, onBack, corner, footer, add, inTabs = false, chi
         {footer && <Footer>{footer}</Footer>}
         {add && (
           <FAB
-            icon="plus"
+            icon={AddIcon}
+            animated={false}
             accessibilityLabel={add.label}
             onPress={add.onPress}
-            color={colors.onPrimary}
-            style={[styles.add, { backgroundColor: colors.primary }]}
+
+            style={[styles.add, paint.fill.primary]}
           />
         )}
       </View>

@@ -1,21 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '../constants/theme.js';
 import { Touchable } from './Touchable.js';
 import { Strong } from './Typography.js';
+import { usePaint } from './usePaint.js';
 
 export function SectionCard({ title, style, children, ...props }) {
-  const { colors } = useTheme();
+  const paint = usePaint();
   const Frame = props.onPress ? Touchable : View;
   return (
-    <Frame
-      style={[
-        styles.card,
-        { backgroundColor: colors.surfaceVariant, borderColor: colors.outlineVariant },
-        style,
-      ]}
-      {...props}
-    >
+    <Frame style={[styles.card, paint.fill.surfaceVariant, paint.edge.outlineVariant, style]} {...props}>
       {title && (
         <Strong role="heading" aria-level={2}>
           {title}

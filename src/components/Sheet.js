@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, useTheme } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { RADIUS, SIZE, SPACE } from '../constants/theme.js';
 import { useWording } from '../i18n/useWording.js';
 import { Footer } from './Footer.js';
@@ -8,11 +8,12 @@ import { IconAction } from './IconAction.js';
 import { Overlay } from './Overlay.js';
 import { Title } from './Typography.js';
 import { UnsavedDialog } from './UnsavedDialog.js';
+import { usePaint } from './usePaint.js';
 
 /** A short form over the screen. Closing it asks first if something was typed. */
 export function Sheet({ title, isDirty, onClose, footer, children }) {
   const { t } = useWording();
-  const { colors } = useTheme();
+  const paint = usePaint();
   const [asking, setAsking] = useState(false);
   const close = () => (isDirty ? setAsking(true) : onClose());
   return (
@@ -23,7 +24,7 @@ export function Sheet({ title, isDirty, onClose, footer, children }) {
           onDismiss={close}
           overlayAccessibilityLabel={t('common.cancel')}
           style={styles.frame}
-          contentContainerStyle={[styles.sheet, { backgroundColor: colors.surface }]}
+          contentContainerStyle={[styles.sheet, paint.fill.surface]}
         >
           <View role="dialog" aria-modal aria-label={title} style={styles.body}>
             <View style={styles.header}>

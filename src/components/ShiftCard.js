@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTheme } from 'react-native-paper';
 import { shiftStanding, shiftWarnings } from '../../core/shiftFlags.js';
 import { STANDING_LOOKS } from '../constants/looks.js';
 import { useWording } from '../i18n/useWording.js';
@@ -17,14 +16,13 @@ export function StandingTag({ shift }) {
 
 export const ShiftCard = memo(function ShiftCard({ shift, day, caption, onOpen }) {
   const words = useWording();
-  const { colors } = useTheme();
   return (
     <SectionCard accessibilityHint={words.t('clock.openShift')} onPress={() => onOpen(shift.id)}>
       <Row>
         <StandingTag shift={shift} />
         <Fill />
         {shift.minutes && <Strong>{words.worked(shift.minutes.net)}</Strong>}
-        <Icon name="chevron-right" color={colors.primary} />
+        <Icon name="chevron-right" />
       </Row>
       {shiftWarnings(shift).length > 0 && (
         <Tag icon="alert-outline" tone="problem" label={words.t('shift.check')} />

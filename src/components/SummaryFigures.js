@@ -2,6 +2,7 @@ import { paystubPeriod } from '../../core/calendar.js';
 import { isOpen } from '../../core/clock.js';
 import { comparisonRows, joined, payLines } from '../i18n/phrases.js';
 import { useWording } from '../i18n/useWording.js';
+import { BelowTheFold } from './BelowTheFold.js';
 import { DayTable } from './DayTable.js';
 import { FigureTiles } from './FigureTiles.js';
 import { Column } from './Layout.js';
@@ -59,31 +60,33 @@ export function SummaryFigures({ summary }) {
     <>
       <FigureTiles tiles={tiles} />
       {days.some((day) => day.shifts.some(isOpen)) && <Notice tone="info" text={t('summary.openShift')} />}
-      <SectionCard>
-        {payLines(words, summary).map(({ label, amount }, index) => (
-          <ValueRow key={index} label={label} value={amount} />
-        ))}
-        <Quiet>{t('summary.estimateNote')}</Quiet>
-      </SectionCard>
-      {weeks.length > 0 && (
-        <SectionCard title={t('summary.weeks')}>
-          <ShowMore items={weeks} first={5}>
-            {(shown) => shown.map((week) => <GuaranteeWeek key={week.from} week={week} />)}
+      <BelowTheFold key={words.period(summary.period)}>
+        <SectionCard>
+          {payLines(words, summary).map(({ label, amount }, index) => (
+            <ValueRow key={index} label={label} value={amount} />
+          ))}
+          <Quiet>{t('summary.estimateNote')}</Quiet>
+        </SectionCard>
+        {weeks.length > 0 && (
+          <SectionCard title={t('summary.weeks')}>
+            <ShowMore items={weeks} first={5}>
+              {(shown) => shown.map((week) => <GuaranteeWeek key={week.from} week={week} />)}
+            </ShowMore>
+          </SectionCard>
+        )}
+        {paystubs.length > 0 && (
+          <SectionCard title={t('paystubs.title')}>
+            <ShowMore items={paystubs} first={5}>
+              {(shown) => shown.map((paystub) => <PaystubLine key={paystub.id} paystub={paystub} />)}
+            </ShowMore>
+          </SectionCard>
+        )}
+        <SectionCard title={t('summary.byDay')}>
+          <ShowMore items={days} first={16}>
+            {(shown) => <DayTable days={shown} />}
           </ShowMore>
         </SectionCard>
-      )}
-      {paystubs.length > 0 && (
-        <SectionCard title={t('paystubs.title')}>
-          <ShowMore items={paystubs} first={5}>
-            {(shown) => shown.map((paystub) => <PaystubLine key={paystub.id} paystub={paystub} />)}
-          </ShowMore>
-        </SectionCard>
-      )}
-      <SectionCard title={t('summary.byDay')}>
-        <ShowMore items={days} first={16}>
-          {(shown) => <DayTable days={shown} />}
-        </ShowMore>
-      </SectionCard>
+      </BelowTheFold>
     </>
   );
 }

@@ -1,14 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
-import { RADIUS, SIZE, SPACE, toneColors, TYPE } from '../constants/theme.js';
+import { RADIUS, SPACE, TONES } from '../constants/theme.js';
 import { Icon } from './Icon.js';
+import { Small } from './Typography.js';
+import { usePaint } from './usePaint.js';
 
 export function Tag({ icon, tone, label }) {
-  const { fill, ink } = toneColors(useTheme().colors, tone);
+  const paint = usePaint();
+  const { fill, ink } = TONES[tone];
   return (
-    <View style={[styles.tag, { backgroundColor: fill }]}>
-      <Icon name={icon} color={ink} size={SIZE.smallIcon} />
-      <Text style={[styles.label, { color: ink }]}>{label}</Text>
+    <View style={[styles.tag, paint.fill[fill]]}>
+      <Icon name={icon} ink={ink} size="small" />
+      <Small ink={ink} style={styles.label}>
+        {label}
+      </Small>
     </View>
   );
 }
@@ -27,5 +31,5 @@ const styles = StyleSheet.create({
     padding: SPACE.tight,
     borderRadius: RADIUS.button,
   },
-  label: { ...TYPE.tag, flexShrink: 1 },
+  label: { flexShrink: 1 },
 });

@@ -1,15 +1,21 @@
-import { Text, useTheme } from 'react-native-paper';
+import { memo } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import { TYPE } from '../constants/theme.js';
+import { usePaint } from './usePaint.js';
 
-export const Title = ({ style, ...props }) => <Text role="heading" style={[TYPE.title, style]} {...props} />;
+const styles = StyleSheet.create(TYPE);
 
-export const Figure = ({ style, ...props }) => <Text style={[TYPE.figure, style]} {...props} />;
+/** `ink` names one of the theme's colours. */
+const textIn = (type, usualInk = 'onSurface', role) =>
+  memo(function TypeText({ ink = usualInk, style, ...props }) {
+    return <Text role={role} style={[styles[type], usePaint().ink[ink], style]} {...props} />;
+  });
 
-export const Strong = ({ style, ...props }) => <Text style={[TYPE.strong, style]} {...props} />;
-
-export const Body = (props) => <Text variant="bodyLarge" {...props} />;
-
-export function Quiet({ style, ...props }) {
-  const { colors } = useTheme();
-  return <Text variant="bodyMedium" style={[{ color: colors.onSurfaceVariant }, style]} {...props} />;
-}
+export const Title = textIn('title', 'onSurface', 'heading');
+export const Timer = textIn('timer', 'onSurface', 'timer');
+export const Figure = textIn('figure');
+export const Strong = textIn('strong');
+export const Body = textIn('body');
+export const Label = textIn('label');
+export const Quiet = textIn('quiet', 'onSurfaceVariant');
+export const Small = textIn('small');

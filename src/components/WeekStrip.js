@@ -1,24 +1,24 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
-import { RADIUS, SIZE, SPACE, TYPE } from '../constants/theme.js';
+import { RADIUS, SIZE, SPACE } from '../constants/theme.js';
 import { useWording } from '../i18n/useWording.js';
 import { Touchable } from './Touchable.js';
-import { Body, Quiet } from './Typography.js';
+import { Body, Quiet, Small } from './Typography.js';
+import { usePaint } from './usePaint.js';
 
 const DayCell = memo(function DayCell({ date, minutes, isToday, onOpen }) {
   const words = useWording();
-  const { colors } = useTheme();
+  const paint = usePaint();
   const hours = words.duration(minutes);
   return (
     <Touchable
       aria-label={`${words.date(date, 'long')}: ${hours}`}
       onPress={() => onOpen(date)}
-      style={[styles.day, { borderColor: isToday ? colors.primary : colors.surfaceVariant }]}
+      style={[styles.day, paint.edge[isToday ? 'primary' : 'surfaceVariant']]}
     >
       <Quiet>{words.date(date, 'weekday')}</Quiet>
       <Body>{words.date(date, 'dayOfMonth')}</Body>
-      <Text style={[TYPE.tag, { color: colors.primary }]}>{minutes > 0 ? hours : '–'}</Text>
+      <Small ink="primary">{minutes > 0 ? hours : '–'}</Small>
     </Touchable>
   );
 });

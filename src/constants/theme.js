@@ -24,13 +24,19 @@ export const SIZE = {
   content: 640,
 };
 
+const { fonts } = MD3LightTheme;
+const bold = { ...fonts.default, fontWeight: 'bold' };
+
 export const TYPE = {
-  title: { fontSize: 20, lineHeight: 26, fontWeight: 'bold' },
-  timer: { fontSize: 40, lineHeight: 46, fontWeight: 'bold', fontVariant: ['tabular-nums'] },
-  figure: { fontSize: 22, lineHeight: 28, fontWeight: 'bold', fontVariant: ['tabular-nums'] },
-  strong: { fontSize: 16, lineHeight: 22, fontWeight: 'bold' },
-  tag: { fontSize: 13, lineHeight: 18, fontWeight: 'bold' },
-  tab: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
+  title: { ...bold, fontSize: 20, lineHeight: 26 },
+  timer: { ...bold, fontSize: 40, lineHeight: 46, fontVariant: ['tabular-nums'] },
+  figure: { ...bold, fontSize: 22, lineHeight: 28, fontVariant: ['tabular-nums'] },
+  strong: { ...bold, fontSize: 16, lineHeight: 22 },
+  body: fonts.bodyLarge,
+  label: fonts.titleSmall,
+  quiet: fonts.bodyMedium,
+  small: { ...bold, fontSize: 13, lineHeight: 18 },
+  tab: { ...fonts.labelMedium, letterSpacing: 0 },
 };
 
 /** Text that is already very large grows only this much, so that it still fits across the screen. */
@@ -38,28 +44,9 @@ export const DISPLAY_TEXT_SCALE = 1.5;
 
 const punchColors = { clockIn: '#0D47A1', clockOut: '#A52A00', endBreak: '#1B5E20', onPunch: '#FFFFFF' };
 
-function buildTheme(paper, navigation, palette) {
-  const { surface, onSurface, primary, background, outlineVariant } = palette;
-  const elevation = { ...paper.colors.elevation, level1: surface, level2: surface, level3: surface };
-  return {
-    ...paper,
-    colors: { ...paper.colors, ...punchColors, ...palette, onBackground: onSurface, elevation },
-    navigation: {
-      ...navigation,
-      colors: {
-        ...navigation.colors,
-        primary,
-        background,
-        card: surface,
-        text: onSurface,
-        border: outlineVariant,
-      },
-    },
-  };
-}
-
-export const THEMES = {
-  light: buildTheme(MD3LightTheme, DefaultTheme, {
+export const PALETTES = {
+  light: {
+    ...punchColors,
     primary: '#1565C0',
     onPrimary: '#FFFFFF',
     primaryContainer: '#E3F2FD',
@@ -85,8 +72,9 @@ export const THEMES = {
     outlineVariant: '#DADCE0',
     backdrop: 'rgba(0, 0, 0, 0.5)',
     punchRing: '#DADCE0',
-  }),
-  dark: buildTheme(MD3DarkTheme, DarkTheme, {
+  },
+  dark: {
+    ...punchColors,
     primary: '#90CAF9',
     onPrimary: '#0A3572',
     primaryContainer: '#1565C0',
@@ -112,15 +100,38 @@ export const THEMES = {
     outlineVariant: '#5F5F5F',
     backdrop: 'rgba(0, 0, 0, 0.7)',
     punchRing: '#E8E8E8',
-  }),
+  },
 };
 
-const TONES = {
-  info: ['primaryContainer', 'onPrimaryContainer'],
-  done: ['secondaryContainer', 'onSecondaryContainer'],
-  waiting: ['tertiaryContainer', 'onTertiaryContainer'],
-  problem: ['errorContainer', 'onErrorContainer'],
-  plain: ['surfaceVariant', 'onSurface'],
+function buildTheme(paper, navigation, palette) {
+  const { surface, onSurface, primary, background, outlineVariant } = palette;
+  const elevation = { ...paper.colors.elevation, level1: surface, level2: surface, level3: surface };
+  return {
+    ...paper,
+    colors: { ...paper.colors, ...palette, onBackground: onSurface, elevation },
+    navigation: {
+      ...navigation,
+      colors: {
+        ...navigation.colors,
+        primary,
+        background,
+        card: surface,
+        text: onSurface,
+        border: outlineVariant,
+      },
+    },
+  };
+}
+
+export const THEMES = {
+  light: buildTheme(MD3LightTheme, DefaultTheme, PALETTES.light),
+  dark: buildTheme(MD3DarkTheme, DarkTheme, PALETTES.dark),
 };
 
-export const toneColors = (colors, tone) => ({ fill: colors[TONES[tone][0]], ink: colors[TONES[tone][1]] });
+export const TONES = {
+  info: { fill: 'primaryContainer', ink: 'onPrimaryContainer' },
+  done: { fill: 'secondaryContainer', ink: 'onSecondaryContainer' },
+  waiting: { fill: 'tertiaryContainer', ink: 'onTertiaryContainer' },
+  problem: { fill: 'errorContainer', ink: 'onErrorContainer' },
+  plain: { fill: 'surfaceVariant', ink: 'onSurface' },
+};

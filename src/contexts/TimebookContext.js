@@ -7,11 +7,19 @@ const QUERIES = { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: 
 // The default is a timer, which on a phone waits for the next frame.
 notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
+export const OPEN_SHIFTS = 'openShifts';
+
+/** The round button answers a punch first. The totals and lists follow. */
+async function readAgain(client) {
+  await client.invalidateQueries({ queryKey: [OPEN_SHIFTS] });
+  await client.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== OPEN_SHIFTS });
+}
+
 export const TimebookContext = createContext(null);
 
 export function TimebookProvider({ timebook, children }) {
   const [client] = useState(() => new QueryClient({ defaultOptions: { queries: QUERIES } }));
-  useEffect(() => timebook.db.subscribe(() => client.invalidateQueries()), [timebook, client]);
+  useEffect(() => timebook.db.subscribe(() => readAgain(client)), [timebook, client]);
   return (
     <TimebookContext value={timebook}>
       <QueryClientProvider client={client}>{children}</QueryClientProvider>

@@ -20,7 +20,9 @@ export function useJobOrders() {
   const active = kept.filter((order) => order.active);
   // Real work is never refused: with no active job order, the others are offered.
   const usable = active.length > 0 ? active : kept;
-  return { query, jobOrders, kept, usable, inUse: usable.find(({ id }) => id === chosenId) ?? usable[0] };
+  const inUse = usable.find(({ id }) => id === chosenId) ?? usable[0];
+  const onClock = (runningId) => (runningId ? jobOrders.find(({ id }) => id === runningId) : inUse);
+  return { query, jobOrders, kept, usable, inUse, onClock };
 }
 
 /** A screen's own choice of job order, which starts at the Clock's and never changes it. */

@@ -4,6 +4,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { es as esDates } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
 import { I18n } from 'i18n-js';
+import memoize from 'lodash/memoize.js';
 import { dateOf, twoDigits, wallTimeOf } from '../../core/time.js';
 import { en } from './en.js';
 import { es } from './es.js';
@@ -20,7 +21,9 @@ const PUNCH_DETAILS = ['now', 'lastPunch', 'time', 'start', 'end', 'clockIn', 'c
 
 export function createWording(language, uses24HourClock) {
   const i18n = new I18n({ en, es }, { locale: language });
-  const t = (key, values) => i18n.t(key, values);
+  // A lookup is slow, and a screen or a report repeats the same few.
+  const fixedText = memoize((key) => i18n.t(key));
+  const t = (key, values) => (values ? i18n.t(key, values) : fixedText(key));
   const decimals = (minimumFractionDigits, maximumFractionDigits) => {
     const formatter = new Intl.NumberFormat(LOCALES[language].numbers, {
       minimumFractionDigits,
@@ -37,8 +40,10 @@ export function createWording(language, uses24HourClock) {
     return `${hour % 12 || 12}${text.slice(2)}\u00a0${hour < 12 ? formats.am : formats.pm}`;
   }
 
-  const date = (day, style = 'full') =>
-    format(parseISO(day), formats[style], { locale: LOCALES[language].dates });
+  const date = memoize(
+    (day, style = 'full') => format(parseISO(day), formats[style], { locale: LOCALES[language].dates }),
+    (day, style) => day + style,
+  );
   const time = (punch) => wallTime(wallTimeOf(punch));
   const moment = (punch, style = 'short') => `${date(dateOf(punch), style)}, ${time(punch)}`;
   const duration = (minutes) => `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'react-native-paper';
+import { useCatchUp } from '../hooks/useTimebook.js';
 import { useWording } from '../i18n/useWording.js';
 import { DayScreen } from '../screens/DayScreen.js';
 import { JobOrderFormScreen } from '../screens/JobOrderFormScreen.js';
@@ -35,10 +36,12 @@ const WITHOUT_JOB_ORDER = { routes: [{ name: 'Tabs' }, { name: 'JobOrders' }] };
 export function SignedInStack({ hasJobOrder }) {
   const { t } = useWording();
   const theme = useTheme();
+  const catchUp = useCatchUp();
   return (
     <NavigationContainer
       theme={theme.navigation}
       initialState={hasJobOrder ? undefined : WITHOUT_JOB_ORDER}
+      onStateChange={catchUp}
       documentTitle={{ formatter: () => t('appName') }}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>

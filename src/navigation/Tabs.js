@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { Icon } from '../components/Icon.js';
 import { SIZE, SPACE, TYPE } from '../constants/theme.js';
 import { useWording } from '../i18n/useWording.js';
@@ -22,30 +22,23 @@ const TABS = [
   { name: 'Settings', icon: 'cog', component: SettingsScreen },
 ];
 
-/** On the web a hidden tab stays in the page, where the keyboard could still reach its buttons. */
-const TabPage = ({ children }) => (
-  <View inert={!useIsFocused()} style={StyleSheet.absoluteFill}>
-    {children}
-  </View>
-);
+// Already on for phones. On the web it takes hidden tabs out of each frame's work, and out of the keyboard's reach.
+enableScreens();
 
 export function Tabs() {
   const { t } = useWording();
-  const { colors, fonts } = useTheme();
+  const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const screenOptions = {
     headerShown: false,
     tabBarInactiveTintColor: colors.onSurfaceVariant,
     tabBarStyle: { height: SIZE.tabBar + bottom },
-    tabBarLabelStyle: [fonts.default, styles.label],
+    tabBarLabelStyle: styles.label,
     // Five words share the width, and larger ones would be cut.
     tabBarAllowFontScaling: false,
   };
   return (
-    <Tab.Navigator
-      screenOptions={screenOptions}
-      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
-    >
+    <Tab.Navigator screenOptions={screenOptions}>
       {TABS.map(({ name, icon, component }) => (
         <Tab.Screen
           key={name}
@@ -54,8 +47,11 @@ export function Tabs() {
           options={{
             title: t(`tabs.${name}`),
             tabBarAccessibilityLabel: t(`tabs.${name}`),
-            tabBarIcon: ({ focused, color }) => (
-              <Icon name={focused ? icon : `${icon}-outline`} color={color} />
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? icon : `${icon}-outline`}
+                ink={focused ? 'primary' : 'onSurfaceVariant'}
+              />
             ),
           }}
         />

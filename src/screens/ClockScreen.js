@@ -1,22 +1,21 @@
-import { Loaded } from '../components/Loaded.js';
 import { Notice } from '../components/Notice.js';
 import { Screen } from '../components/Screen.js';
 import { SyncBadge } from '../components/SyncBadge.js';
 import { useLocationNotice } from '../hooks/useLocationNotice.js';
 import { useBadge } from '../hooks/useSyncStatus.js';
 import { useToday } from '../hooks/useTime.js';
-import { useRead } from '../hooks/useTimebook.js';
 import { useWording } from '../i18n/useWording.js';
 import { ClockFace } from './clock/ClockFace.js';
+import { TodayRecord } from './clock/TodayRecord.js';
+import { WeekCard } from './clock/WeekCard.js';
 import { AccountNotices } from './parts/AccountNotices.js';
 
-// Apart from the screen, so that syncing redraws nothing else.
+// Each part of this screen reads for itself, so that a punch or a sync redraws only what it changes.
 const LiveBadge = ({ onPress }) => <SyncBadge {...useBadge()} onPress={onPress} />;
 
 export function ClockScreen({ navigation }) {
   const { t, date } = useWording();
   const today = useToday();
-  const query = useRead(['clock', today], ({ clock }) => clock.read(today));
   const locationNotice = useLocationNotice();
   return (
     <Screen
@@ -32,7 +31,9 @@ export function ClockScreen({ navigation }) {
           actions={[{ label: t('common.ok'), onPress: locationNotice.dismiss }]}
         />
       )}
-      <Loaded query={query}>{(clock) => <ClockFace {...clock} today={today} />}</Loaded>
+      <ClockFace today={today} />
+      <TodayRecord today={today} />
+      <WeekCard today={today} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { paystubPeriod } from '../../core/calendar.js';
+import { BelowTheFold } from '../components/BelowTheFold.js';
 import { EmptyState } from '../components/EmptyState.js';
 import { ListRow } from '../components/ListRow.js';
 import { Loaded } from '../components/Loaded.js';
@@ -10,6 +11,8 @@ import { useRead } from '../hooks/useTimebook.js';
 import { useWording } from '../i18n/useWording.js';
 import { NoJobOrder } from './parts/NoJobOrder.js';
 import { UploadState } from './parts/UploadState.js';
+
+const CARDS_ON_SCREEN = 4;
 
 export function PaystubsScreen({ navigation }) {
   const { t, period, dollars } = useWording();
@@ -48,7 +51,12 @@ export function PaystubsScreen({ navigation }) {
             empty
           ) : (
             <ShowMore items={paystubs} first={12}>
-              {(shown) => shown.map(card)}
+              {(shown) => (
+                <>
+                  {shown.slice(0, CARDS_ON_SCREEN).map(card)}
+                  <BelowTheFold>{shown.slice(CARDS_ON_SCREEN).map(card)}</BelowTheFold>
+                </>
+              )}
             </ShowMore>
           )
         }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { shiftHistory } from '../../core/history.js';
 import { dateOf } from '../../core/time.js';
 import { ActionButton } from '../components/ActionButton.js';
+import { BelowTheFold } from '../components/BelowTheFold.js';
 import { HistoryCard } from '../components/HistoryCard.js';
 import { ListRow } from '../components/ListRow.js';
 import { Loaded } from '../components/Loaded.js';
@@ -54,34 +55,36 @@ function ShiftDetail({ shift, jobOrders, unitRates }) {
         ))}
         {button('newBreak', 'plus', 'breaks.add')}
       </SectionCard>
-      <SectionCard title={t('units.title')}>
-        {shift.unitEntries.length === 0 && <Quiet>{t(hasRates ? 'units.none' : 'units.needRate')}</Quiet>}
-        {shift.unitEntries.map((entry) => {
-          const rate = unitRates.find(({ id }) => id === entry.unitRateId);
-          return (
-            <ListRow
-              key={entry.id}
-              icon="basket-outline"
-              title={unitCount(words, entry.quantity, rate)}
-              detail={rate && unitPrice(words, rate)}
-              trailing="pencil"
-              onPress={opening('units', { entry })}
-            />
-          );
-        })}
-        {hasRates && button('units', 'plus', 'units.add')}
-      </SectionCard>
-      <SectionCard title={t('shift.places')}>
-        <ValueRow label={t('shift.clockIn')} value={place(shift.inLat, shift.inLng)} />
-        <ValueRow label={t('shift.clockOut')} value={place(shift.outLat, shift.outLng)} />
-      </SectionCard>
-      <HistoryCard
-        entries={shiftHistory(shift)}
-        day={dateOf(shift.clockIn)}
-        unitRates={unitRates}
-        jobOrders={jobOrders}
-      />
-      {button('delete', 'delete-outline', 'shift.remove', 'danger')}
+      <BelowTheFold>
+        <SectionCard title={t('units.title')}>
+          {shift.unitEntries.length === 0 && <Quiet>{t(hasRates ? 'units.none' : 'units.needRate')}</Quiet>}
+          {shift.unitEntries.map((entry) => {
+            const rate = unitRates.find(({ id }) => id === entry.unitRateId);
+            return (
+              <ListRow
+                key={entry.id}
+                icon="basket-outline"
+                title={unitCount(words, entry.quantity, rate)}
+                detail={rate && unitPrice(words, rate)}
+                trailing="pencil"
+                onPress={opening('units', { entry })}
+              />
+            );
+          })}
+          {hasRates && button('units', 'plus', 'units.add')}
+        </SectionCard>
+        <SectionCard title={t('shift.places')}>
+          <ValueRow label={t('shift.clockIn')} value={place(shift.inLat, shift.inLng)} />
+          <ValueRow label={t('shift.clockOut')} value={place(shift.outLat, shift.outLng)} />
+        </SectionCard>
+        <HistoryCard
+          entries={shiftHistory(shift)}
+          day={dateOf(shift.clockIn)}
+          unitRates={unitRates}
+          jobOrders={jobOrders}
+        />
+        {button('delete', 'delete-outline', 'shift.remove', 'danger')}
+      </BelowTheFold>
       {sheet && <ShiftSheet {...sheet} shift={shift} unitRates={unitRates} onClose={() => setSheet(null)} />}
     </>
   );

@@ -1,7 +1,7 @@
-import { clockIn, clockOut, endBreak, rankOpenShifts, startBreak } from '../../core/clock.js';
+import { clockIn, clockOut, endBreak, startBreak } from '../../core/clock.js';
 import { Refusal } from '../../core/refusal.js';
 import { openShifts, saveShiftWrites, shiftsAround } from './db/shifts.js';
-import { today, writeContext } from './moment.js';
+import { writeContext } from './moment.js';
 
 const BOUNCE_MS = 1000;
 
@@ -33,10 +33,8 @@ export function createClock({ db, device, locator }) {
     /** Ends a long break at the time of the tap that raised the question. */
     confirmBreakEnd: (now, shiftId) => tap(endBreak, { now, shiftId, confirmed: true }),
 
-    /** The open shifts, the driven one first, and all the shifts around today. */
-    async read(date = today(device)) {
-      const shifts = await db.read((tx) => shiftsAround(tx, { from: date, to: date }));
-      return { open: rankOpenShifts(shifts), shifts };
-    },
+    /** The one that the Clock drives comes first. */
+    openShifts: () => db.read(openShifts),
+    shiftsAround: (date) => db.read((tx) => shiftsAround(tx, { from: date, to: date })),
   };
 }

@@ -1,5 +1,5 @@
 import color from 'color';
-import { THEMES, toneColors } from '../../src/constants/theme.js';
+import { THEMES, TONES } from '../../src/constants/theme.js';
 
 const contrast = (ink, fill) => color(ink).contrast(color(fill));
 
@@ -16,8 +16,8 @@ describe.each(Object.entries(THEMES))('in the %s theme', (_, { colors }) => {
     },
   );
 
-  test.each(['info', 'done', 'waiting', 'problem'])('%s tags and notices reach 4.5:1', (tone) => {
-    const { ink, fill } = toneColors(colors, tone);
-    expect(contrast(ink, fill)).toBeGreaterThanOrEqual(4.5);
+  test.each(Object.keys(TONES))('%s tags and notices reach 4.5:1', (tone) => {
+    const { ink, fill } = TONES[tone];
+    expect(contrast(colors[ink], colors[fill])).toBeGreaterThanOrEqual(4.5);
   });
 });

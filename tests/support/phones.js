@@ -45,7 +45,7 @@ export function withHands(timebook, device) {
     /** Sets the phone's clock, and gives the phone back. */
     at: (time) => (device.setTime(time.includes('T') ? time : at(time)), phone),
     shift: async (id) => (await timebook.shifts.read(id)).shift,
-    openShifts: async () => (await timebook.clock.read()).open,
+    openShifts: timebook.clock.openShifts,
     outbox: () => timebook.db.read((tx) => tx.all('SELECT * FROM outbox ORDER BY position')),
     badge: () => settle().then(() => badgeStates(timebook.sync.status.getState())),
     addJobOrder: (fields) => timebook.jobOrders.save({ ...JOB_ORDER, unitRates: [UNIT_RATE], ...fields }),

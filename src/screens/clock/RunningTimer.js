@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
 import { instantOf, twoDigits } from '../../../core/time.js';
-import { DISPLAY_TEXT_SCALE, TYPE } from '../../constants/theme.js';
+import { Timer } from '../../components/Typography.js';
+import { DISPLAY_TEXT_SCALE } from '../../constants/theme.js';
 import { useFromNow } from '../../hooks/useTime.js';
 import { useWording } from '../../i18n/useWording.js';
 
@@ -13,10 +13,10 @@ export function RunningTimer({ since }) {
   );
   const text = `${duration(Math.floor(seconds / 60))}:${twoDigits(seconds % 60)}`;
   return (
-    <Text role="timer" maxFontSizeMultiplier={DISPLAY_TEXT_SCALE} style={styles.timer}>
+    <Timer maxFontSizeMultiplier={DISPLAY_TEXT_SCALE} style={styles.timer}>
       {text}
-    </Text>
+    </Timer>
   );
 }
 
-const styles = StyleSheet.create({ timer: { ...TYPE.timer, textAlign: 'center' } });
+const styles = StyleSheet.create({ timer: { textAlign: 'center' } });

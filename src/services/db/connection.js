@@ -2,8 +2,9 @@ import pLimit from 'p-limit';
 import { migrate } from './migrations.js';
 
 // A punch that was shown must survive the battery dying a moment later. On iOS that takes `fullfsync` too.
-export const SETTINGS =
-  'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA fullfsync = ON';
+export const SETTINGS = `
+  PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY;
+  PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA fullfsync = ON`;
 
 /**
  * One connection, used by one piece of work at a time: expo-sqlite lets any query join an open
@@ -34,10 +35,10 @@ export async function connect(driver) {
     read: (work) => inTurn(() => work(driver)),
     /** A transaction for bookkeeping that no screen shows. */
     transact,
-    /** A transaction that changes records. Listeners hear of it once it has committed. */
+    /** A transaction that changes records. Once it commits, listeners hear newest first: screens before sync. */
     async write(work, source = 'local') {
       const result = await transact(work);
-      listeners.forEach((listener) => listener(source));
+      for (const listener of Array.from(listeners).reverse()) listener(source);
       return result;
     },
     subscribe(listener) {

@@ -8,13 +8,14 @@ export async function saveRecord(tx, record, { now, newId }) {
     updatedAt: record.entity === 'editLog' ? record.updatedAt : versionAfter(record, now),
     held: null,
   };
-  await putRecord(tx, saved);
+  const payload = payloadText(saved);
+  await putRecord(tx, saved, payload);
   await tx.run('INSERT INTO outbox (id, entity, entityId, op, payload) VALUES (?, ?, ?, ?, ?)', [
     newId(),
     saved.entity,
     saved.id,
     saved.deleted ? 'delete' : 'upsert',
-    payloadText(saved),
+    payload,
   ]);
 }
 

@@ -17,13 +17,13 @@ export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
 export const payloadText = (record) => JSON.stringify(record, SYNCED_FIELDS[record.entity]);
 
-const toRow = (record) => [
+const toRow = (record, payload = payloadText(record)) => [
   record.id,
   record.entity,
   record.shiftId ?? record.jobOrderId ?? record.entityId ?? null,
   record.clockIn ? dateOf(record.clockIn) : null,
   Number(isOpen(record)),
-  payloadText(record),
+  payload,
   JSON.stringify(record.local ?? {}),
   record.held ? payloadText(record.held) : null,
 ];
@@ -36,10 +36,10 @@ const fromRow = ({ entity, payload, local, held }) =>
   });
 
 /** Stores a record without queueing it. What the worker writes goes through `saveRecord`. */
-export const putRecord = (tx, record) => tx.run(PUT_ONE, toRow(record));
+export const putRecord = (tx, record, payload) => tx.run(PUT_ONE, toRow(record, payload));
 
 export const putRecords = (tx, records) =>
-  records.length > 0 && tx.run(PUT_MANY, [JSON.stringify(records.map(toRow))]);
+  records.length > 0 && tx.run(PUT_MANY, [JSON.stringify(records.map((record) => toRow(record)))]);
 
 export const queryRecords = async (tx, sql, params) => (await tx.all(sql, params)).map(fromRow);
 

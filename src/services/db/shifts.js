@@ -30,7 +30,7 @@ async function readShifts(tx, sql, params) {
     .filter(({ entity }) => entity === 'shift')
     .map((shift) => ({ ...shift, breaks: [], unitEntries: [], removed: [], editLogs: [] }));
   const owners = new Map(shifts.map((shift) => [shift.id, shift]));
-  for (const child of records.filter(({ shiftId }) => shiftId).sort(byStart)) {
+  for (const child of records.filter(({ shiftId }) => shiftId)) {
     const shift = owners.get(child.shiftId);
     const list = child.entity === 'break' ? shift.breaks : shift.unitEntries;
     (child.deleted ? shift.removed : list).push(child);
@@ -38,6 +38,8 @@ async function readShifts(tx, sql, params) {
   }
   for (const entry of records)
     if (entry.entity === 'editLog') owners.get(entry.entityId)?.editLogs.push(entry);
+  for (const { breaks, unitEntries, removed } of shifts)
+    [breaks, unitEntries, removed].forEach((list) => list.sort(byStart));
   return shifts;
 }
 
