@@ -38,7 +38,12 @@ export const test = base.extend({
 
 export const sees = (phone, text) => expect(phone.text(text).first()).toBeVisible();
 
-export const snap = (phone, name) => phone.page.screenshot({ path: `test-results/screens/${name}.png` });
+const LONGEST_MOTION_MS = 250;
+
+export async function snap({ page }, name) {
+  await page.waitForTimeout(LONGEST_MOTION_MS);
+  await page.screenshot({ path: `test-results/screens/${name}.png` });
+}
 
 /** Prints HTML to a real PDF, and gives the text of each page. */
 export async function printedPages({ context }, html, name) {
