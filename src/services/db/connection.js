@@ -41,6 +41,10 @@ export async function connect(driver) {
       for (const listener of Array.from(listeners).reverse()) listener(source);
       return result;
     },
+    /** Sync waits on this before each heavy step, so that a tap is saved and shown first. */
+    async whenIdle() {
+      while (inTurn.activeCount + inTurn.pendingCount > 0) await inTurn(() => {});
+    },
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -4,7 +4,7 @@ import * as z from 'zod/mini';
 import * as field from '../../../core/fields.js';
 import { ApiError, asImage, asJson, asStatus, TRANSFER_TIMEOUT_MS } from './http.js';
 
-const GZIP_SLICE_BYTES = 32_768;
+const GZIP_SLICE_BYTES = 8192;
 
 const stamps = { before: z.optional(z.number()), after: z.optional(z.number()) };
 const itemResult = z.union([
@@ -25,11 +25,11 @@ const pullAnswer = asJson(
 );
 
 /** Compresses a slice at a time, so that a tap is served between slices. */
-async function gzipInSlices(text) {
+async function gzipInSlices(text, giveWay) {
   const bytes = new TextEncoder().encode(text);
   const gzip = new Deflate({ gzip: true });
   for (let start = 0; start < bytes.length; start += GZIP_SLICE_BYTES) {
-    if (start > 0) await new Promise((resolve) => setTimeout(resolve));
+    if (start > 0) await new Promise((resolve) => setTimeout(resolve)).then(giveWay);
     gzip.push(bytes.subarray(start, start + GZIP_SLICE_BYTES), start + GZIP_SLICE_BYTES >= bytes.length);
   }
   return gzip.result;
@@ -38,11 +38,11 @@ async function gzipInSlices(text) {
 export const createApi = ({ request, isExpired }) => ({
   isExpired,
 
-  async push(items, seen) {
+  async push(items, seen, giveWay) {
     const answer = await request('/sync/push', {
       method: 'POST',
       headers: { 'content-type': 'application/json', 'content-encoding': 'gzip' },
-      body: await gzipInSlices(JSON.stringify({ items, seen })),
+      body: await gzipInSlices(JSON.stringify({ items, seen }), giveWay),
       expect: pushAnswer,
     });
     if (answer.results.length !== items.length) throw new ApiError('bad_answer');

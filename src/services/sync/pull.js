@@ -8,6 +8,7 @@ export async function pullChanges({ db, api, device }, onProgress) {
     const { cursor, seen } = await db.read(readBookmarks);
     const page = await api.pull(cursor, seen);
     if (page.records.length > 0 || page.cursor !== cursor) {
+      await db.whenIdle();
       await db.write(async (tx) => {
         await mergePage(tx, page.records, writeContext(device));
         await setBookmarks(tx, {

@@ -18,7 +18,7 @@ export async function pushOutbox({ db, api }, batchSize, onProgress) {
     const { cursor, seen } = await db.read(readBookmarks);
     let answer;
     try {
-      answer = await api.push(batch.items.map(toItem), seen);
+      answer = await api.push(batch.items.map(toItem), seen, db.whenIdle);
     } catch (error) {
       if (!REQUEST_REFUSED.includes(error.status)) {
         await db.transact((tx) => countFailedAttempt(tx, batch, error.message));
@@ -33,12 +33,14 @@ export async function pushOutbox({ db, api }, batchSize, onProgress) {
     }
     // If nobody else wrote since our cursor, the only news is our own push: step over it.
     upToDate = answer.before === cursor;
+    await db.whenIdle();
     await db.transact(async (tx) => {
       await acknowledgeBatch(tx, batch, answer.results);
       if (answer.after)
         await setBookmarks(tx, { seen: answer.after, cursor: upToDate ? answer.after : cursor });
     });
     await onProgress();
+    await db.whenIdle();
   }
   return upToDate;
 }
