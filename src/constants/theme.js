@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Taken from the package's root, these two would bring every Paper component into the bundle.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 
 export const SPACE = { tight: 4, small: 8, medium: 16, large: 24, wide: 32, huge: 48 };
 
