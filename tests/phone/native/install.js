@@ -1,6 +1,7 @@
 // Stands in for the native half of each library, so that its JavaScript half runs as it does on a phone.
 // The file system is Expo's own in-memory stand-in.
 import { configure } from '@testing-library/react-native';
+import { UIManager } from 'react-native';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 
 jest.mock('../../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./sqlite.js').sqlite);
@@ -34,6 +35,7 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterial
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 require('react-native-gesture-handler/jestSetup');
 
+UIManager.getViewManagerConfig = (name) => (name === 'RNSScreen' ? {} : undefined);
 globalThis.FormData = jest.requireActual('expo/src/winter/FormData').installFormDataPatch(NativeFormData);
 
 configure({ asyncUtilTimeout: 30_000 });
