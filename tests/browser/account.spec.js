@@ -139,7 +139,8 @@ test('a refused item is shown with its reason', async ({ phone }) => {
 test('a long first download shows progress and does not ask for a job order', async ({ open, server }) => {
   const worker = await server.signIn();
   await worker.pushRecords(generateHistory('download', 1, '2026-07-14').reverse());
-  const phone = await open();
+  // The bar fades in by the wall clock.
+  const phone = await open({ time: null });
   let release;
   const held = new Promise((resolve) => (release = resolve));
   await phone.context.route(/since=[1-9]/, (route) => held.then(() => route.continue()));
