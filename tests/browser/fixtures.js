@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { openPhone } from '../support/browser.js';
 import { newEmail } from '../support/samples.js';
@@ -40,9 +41,18 @@ export const sees = (phone, text) => expect(phone.text(text).first()).toBeVisibl
 
 const LONGEST_MOTION_MS = 250;
 
+/** Saves a screenshot, and checks that axe finds nothing serious in it. */
 export async function snap({ page }, name) {
   await page.waitForTimeout(LONGEST_MOTION_MS);
   await page.screenshot({ path: `test-results/screens/${name}.png` });
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().exclude('iframe').analyze();
+  const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+  expect
+    .soft(
+      serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+      name,
+    )
+    .toEqual([]);
 }
 
 /** Prints HTML to a real PDF, and gives the text of each page. */

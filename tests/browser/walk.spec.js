@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { jpeg } from '../support/photos.js';
 import { expect, sees, snap, test } from './fixtures.js';
 
@@ -57,15 +56,7 @@ for (const { language, width, colorScheme, largeText } of SETUPS) {
           doubleText,
           ['clockIn', 'clockOut', 'endBreak'].map((key) => t(`clock.${key}`)),
         );
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().exclude('iframe').analyze();
       await snap(phone, `${setup}/${step++}-${name}`);
-      const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-      expect
-        .soft(
-          serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-          name,
-        )
-        .toEqual([]);
       expect.soft(await page.evaluate(clippedTexts), name).toEqual([]);
       expect.soft(await page.innerText('body'), name).not.toMatch(/\[missing|undefined|NaN/);
     }
@@ -106,6 +97,9 @@ for (const { language, width, colorScheme, largeText } of SETUPS) {
     await inspect('week', 'clock.backToWork');
     await phone.tap(/14.*: 8:00$/);
     await inspect('day', 'shift.addMissed');
+    await tap('shift.addMissed');
+    await inspect('missed-sheet', 'correction.reason');
+    await tap('common.close');
     await phone.tap(new RegExp(`^${t('shift.standing.edited')}`));
     await inspect('shift', 'shift.net');
     await phone.tap(new RegExp(`^${t('breaks.meal')} ·`));
@@ -118,6 +112,9 @@ for (const { language, width, colorScheme, largeText } of SETUPS) {
     await sees(phone, t('history.stockReasons.unitsAdded'));
     await phone.button(t('shift.remove')).scrollIntoViewIfNeeded();
     await inspect('history', 'history.title');
+    await tap('shift.remove');
+    await inspect('delete-sheet', 'shift.removeWarning');
+    await tap('common.close');
     await phone.back();
     await phone.back();
     await phone.badge().click();
@@ -160,5 +157,10 @@ for (const { language, width, colorScheme, largeText } of SETUPS) {
     await inspect('job-orders', 'jobOrders.active');
     await phone.tap(/^Sunrise/);
     await inspect('job-order', 'jobOrders.unitRates');
+
+    const secondTab = await phone.context.newPage();
+    await secondTab.goto(page.url());
+    await secondTab.getByText(t('problems.open_in_another_tab')).waitFor();
+    await snap({ page: secondTab }, `${setup}/${step}-cannot-start`);
   });
 }
